@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+/** In the order of the condition selector. */
+export const CONDITIONS = ['unknown', 'mint', 'used', 'damaged'] as const;
+
+export const MIN_YEAR = 1840;
+export const MIN_QUANTITY = 1;
+export const MAX_QUANTITY = 999;
+
+/** In Unicode code points, which is how the server counts. */
+export const MAX_LENGTHS = {
+  title: 120,
+  notes: 2000,
+  country: 80,
+  denomination: 40,
+  colour: 60,
+  issue_name: 120,
+  catalogue_hint: 60,
+} as const;
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+function createTextSchema(maxLength: number): z.ZodString {
+  return (
+    z
+      .string()
+      // Pasted text can contain U+0000, which is invisible and which PostgreSQL rejects.
+      .overwrite((text) => text.replaceAll('\u0000', '').trim())
+      .refine(
+        (text) => countCodePoints(text) <= maxLength,
+        `Use ${maxLength.toLocaleString()} characters or fewer.`,
+      )
+  );
+}
+
+function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string> {
+  return createTextSchema(maxLength).transform((text) => text || null);
+}
+
+function getCurrentYear(): number {
+  return new Date().getUTCFullYear();
+}
+
+function isYearInRange(text: string): boolean {
+  return /^\d{4}$/.test(text) && Number(text) >= MIN_YEAR && Number(text) <= getCurrentYear();
+}
+
+const yearSchema = z
+  .string()
+  // NFKC converts the full-width digits of East Asian keyboards to ASCII.
+  .normalize('NFKC')
+  .trim()
+  .refine((text) => text === '' || isYearInRange(text), {
+    error: () => `Enter a year from ${MIN_YEAR} to ${getCurrentYear()}, or leave it empty.`,
+  })
+  .transform((text) => (text === '' ? null : Number(text)));
+
+/** The fields that identify a stamp. Parses form text into the API's types. */
+export const stampFieldsSchema = z.object({
+  country: createTextSchema(MAX_LENGTHS.country).min(1, 'Enter a country.'),
+  year: yearSchema,
+  denomination: createTextSchema(MAX_LENGTHS.denomination),
+  colour: createOptionalTextSchema(MAX_LENGTHS.colour),
+  issue_name: createOptionalTextSchema(MAX_LENGTHS.issue_name),
+  catalogue_hint: createOptionalTextSchema(MAX_LENGTHS.catalogue_hint),
+});
+
+/** The fields that describe the user's copy of a stamp. */
+export const itemFieldsSchema = z.object({
+  title: createTextSchema(MAX_LENGTHS.title).min(1, 'Enter a title.'),
+  condition: z.enum(CONDITIONS),
+  quantity: z
+    .int(`Enter a quantity from ${MIN_QUANTITY} to ${MAX_QUANTITY}.`)
+    .min(MIN_QUANTITY)
+    .max(MAX_QUANTITY),
+  notes: createTextSchema(MAX_LENGTHS.notes),
+});
+
+/** Every editable field of a saved item. */
+export const editableItemSchema = itemFieldsSchema.extend(stampFieldsSchema.shape);
+
+export type StampFormValues = z.input<typeof stampFieldsSchema>;
+export type StampFieldValues = z.output<typeof stampFieldsSchema>;
+export type ItemFieldValues = z.output<typeof itemFieldsSchema>;
+export type EditableItemFormValues = z.input<typeof editableItemSchema>;
+export type EditableItemValues = z.output<typeof editableItemSchema>;
+
+/** The default form values for a candidate or an item. */
+export function buildStampFormValues(stamp: StampFieldValues): StampFormValues {
+  return {
+    country: stamp.country,
+    year: stamp.year?.toString() ?? '',
+    denomination: stamp.denomination,
+    colour: stamp.colour ?? '',
+    issue_name: stamp.issue_name ?? '',
+    catalogue_hint: stamp.catalogue_hint ?? '',
+  };
+}
