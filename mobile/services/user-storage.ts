@@ -1,0 +1,88 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ZodType } from 'zod';
+
+/** Increment when stored values change meaning. Entries of another version read as invalid. */
+const FORMAT_VERSION = 1;
+
+export interface StoredEntries<T> {
+  values: T[];
+  /** The keys of entries that are corrupt, fail the schema or have another format version. */
+  invalidKeys: string[];
+}
+
+function serializeEntry(value: unknown): string {
+  return JSON.stringify({ version: FORMAT_VERSION, value });
+}
+
+function parseEntry<T>(json: string | null, schema: ZodType<T>): T | null {
+  try {
+    const entry = JSON.parse(json ?? 'null');
+    return entry?.version === FORMAT_VERSION ? schema.parse(entry.value) : null;
+  } catch {
+    return null;
+  }
+}
+
+/** One user's JSON entries on this device. Every method rejects if the storage itself fails. */
+export class UserStorage {
+  /** The `FileStore` directory that holds all of this user's files. */
+  readonly directory: string;
+  private readonly keyPrefix: string;
+
+  constructor(userId: string) {
+    this.directory = `users/${userId}`;
+    this.keyPrefix = `users/${userId}/`;
+  }
+
+  /** Returns null if the entry is missing or invalid. */
+  async read<T>(key: string, schema: ZodType<T>): Promise<T | null> {
+    return parseEntry(await AsyncStorage.getItem(this.keyPrefix + key), schema);
+  }
+
+  /** Reads every entry whose key starts with `prefix`, in no particular order. */
+  async readAll<T>(prefix: string, schema: ZodType<T>): Promise<StoredEntries<T>> {
+    const keys = await this.listKeys(prefix);
+    const entries = await AsyncStorage.multiGet(keys.map((key) => this.keyPrefix + key));
+    const result: StoredEntries<T> = { values: [], invalidKeys: [] };
+    for (const [storageKey, json] of entries) {
+      const value = parseEntry(json, schema);
+      if (value === null) {
+        result.invalidKeys.push(storageKey.slice(this.keyPrefix.length));
+      } else {
+        result.values.push(value);
+      }
+    }
+    return result;
+  }
+
+  async write(key: string, value: unknown): Promise<void> {
+    await this.writeMany([[key, value]]);
+  }
+
+  async writeMany(entries: [key: string, value: unknown][]): Promise<void> {
+    // AsyncStorage rejects an empty batch.
+    if (entries.length > 0) {
+      await AsyncStorage.multiSet(
+        entries.map(([key, value]) => [this.keyPrefix + key, serializeEntry(value)]),
+      );
+    }
+  }
+
+  async removeMany(keys: string[]): Promise<void> {
+    if (keys.length > 0) {
+      await AsyncStorage.multiRemove(keys.map((key) => this.keyPrefix + key));
+    }
+  }
+
+  /** Removes every entry whose key starts with `prefix`; by default, all of this user's. */
+  async removeAll(prefix = ''): Promise<void> {
+    await this.removeMany(await this.listKeys(prefix));
+  }
+
+  private async listKeys(prefix: string): Promise<string[]> {
+    const storageKeys = await AsyncStorage.getAllKeys();
+    return storageKeys
+      .filter((storageKey) => storageKey.startsWith(this.keyPrefix + prefix))
+      .map((storageKey) => storageKey.slice(this.keyPrefix.length));
+  }
+}
