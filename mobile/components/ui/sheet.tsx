@@ -1,0 +1,223 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme-context';
+
+import { DiscardChangesDialog } from './discard-changes-dialog';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { IsInSheetContext } from './text-input';
+
+export { BottomSheetModalProvider as SheetProvider } from '@gorhom/bottom-sheet';
+
+const OPEN_INDEX = 0;
+const CLOSED_INDEX = -1;
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet; the caller then sets `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  overline?: string;
+  /** Asks for confirmation before `onClose`, and disables the swipe to dismiss. */
+  hasUnsavedChanges?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A modal bottom sheet that fits its content and scrolls when taller than the screen. `children`
+ * render at the nearest `SheetProvider` and can read only the contexts above that provider.
+ */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  overline,
+  hasUnsavedChanges = false,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (hasUnsavedChanges) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  // A new `backdropComponent` remounts the backdrop, so it reads the current handler from a ref.
+  const requestCloseRef = useRef(requestClose);
+  useLayoutEffect(() => {
+    requestCloseRef.current = requestClose;
+  });
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const modal = modalRef.current;
+    isPresentedRef.current = true;
+    Keyboard.dismiss();
+    modal?.present();
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestCloseRef.current();
+      return true;
+    });
+    return () => {
+      backSubscription.remove();
+      Keyboard.dismiss();
+      // Dismissing a modal that a swipe has already closed would block its next presentation.
+      if (isPresentedRef.current) {
+        isPresentedRef.current = false;
+        modal?.dismiss();
+      }
+    };
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps): ReactElement => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={OPEN_INDEX}
+        disappearsOnIndex={CLOSED_INDEX}
+        opacity={1}
+        pressBehavior={OPEN_INDEX}
+        onPress={() => requestCloseRef.current()}
+        style={[backdropProps.style, styles.backdrop]}
+      />
+    ),
+    [styles],
+  );
+
+  return (
+    <>
+      <BottomSheetModal
+        ref={modalRef}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        topInset={insets.top + spacing.sm}
+        enablePanDownToClose={!hasUnsavedChanges}
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        backdropComponent={renderBackdrop}
+        backgroundComponent={SheetBackground}
+        containerComponent={SheetContainer}
+        handleComponent={SheetHandle}
+        onDismiss={handleDismiss}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            onAccessibilityEscape={requestClose}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            <View style={styles.header}>
+              <View style={styles.title}>
+                {overline ? <Text variant="overline">{overline}</Text> : null}
+                <Text variant="sectionTitle" accessibilityRole="header">
+                  {title}
+                </Text>
+              </View>
+              <IconButton
+                icon="close"
+                label="Close"
+                onPress={requestClose}
+                style={styles.closeButton}
+              />
+            </View>
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+      <DiscardChangesDialog
+        isOpen={isOpen && isConfirmingDiscard}
+        onConfirm={() => {
+          setIsConfirmingDiscard(false);
+          onClose();
+        }}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}
+
+/** Keeps VoiceOver's focus inside the sheet. */
+function SheetContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    // Moves the side and bottom borders off screen.
+    marginHorizontal: -sizes.border,
+    marginBottom: -sizes.border,
+    borderWidth: sizes.border,
+    borderColor: colors.borderStrong,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', paddingVertical: spacing.sm },
+  handleIndicator: {
+    width: 36,
+    height: spacing.xxs,
+    borderRadius: radii.full,
+    backgroundColor: colors.borderStrong,
+  },
+  content: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flex: 1 },
+  closeButton: { alignSelf: 'flex-start', marginRight: -spacing.sm },
+}));
