@@ -1,0 +1,46 @@
+import { RetryTimer } from '@/services/retry-timer';
+
+interface LiveUpdatesOptions {
+  apiUrl: string;
+  token: string;
+  onItemsChanged: () => void;
+  onAccountChanged: () => void;
+}
+
+/**
+ * Listens to the server's change events, reconnecting with backoff, until the returned function is
+ * called. Events are not replayed, so each new connection reports both kinds of change.
+ */
+export function connectLiveUpdates(options: LiveUpdatesOptions): () => void {
+  const { apiUrl, token, onItemsChanged, onAccountChanged } = options;
+  const retryTimer = new RetryTimer();
+  let socket: WebSocket;
+
+  function openSocket(): void {
+    socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
+    socket.onopen = () => {
+      socket.send(token);
+      onItemsChanged();
+      onAccountChanged();
+    };
+    socket.onmessage = ({ data }) => {
+      // Only a message proves that the token was accepted; a rejected one must keep its backoff.
+      retryTimer.reset();
+      const { type } = JSON.parse(data);
+      if (type === 'items_changed') {
+        onItemsChanged();
+      } else if (type === 'account_changed') {
+        onAccountChanged();
+      }
+    };
+    socket.onclose = () => retryTimer.schedule(openSocket);
+  }
+
+  openSocket();
+
+  return () => {
+    retryTimer.reset();
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+  };
+}
