@@ -24,3 +24,9 @@ export function createLinearScale(domain: Interval, range: Interval): (value: nu
     return range[0] + fraction * (range[1] - range[0]);
   };
 }
+
+/** Returns the index of the point closest to `time`, or -1 if `points` is empty. */
+export function findNearestPointIndex(points: readonly ChartPoint[], time: number): number {
+  const distances = points.map((point) => Math.abs(point.time - time));
+  return distances.indexOf(Math.min(...distances));
+}
