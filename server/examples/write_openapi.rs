@@ -1,0 +1,10 @@
+//! Writes `openapi.json` from the handlers.
+
+fn main() -> anyhow::Result<()> {
+    let document = perfora_server::routes::build_openapi_document().to_pretty_json()?;
+    std::fs::write(
+        concat!(env!("CARGO_MANIFEST_DIR"), "/openapi.json"),
+        document + "\n",
+    )?;
+    Ok(())
+}

@@ -1,0 +1,1 @@
+DROP TABLE collection_snapshots, refreshes, item_tombstones, collection_items;

@@ -1,0 +1,1 @@
+DROP TABLE chat_reports, chat_messages, chat_threads;

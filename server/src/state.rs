@@ -1,0 +1,13 @@
+//! Dependencies shared by all handlers and jobs.
+
+use crate::{
+    config::Config, database::Pool, events::EventBus, image_store::ImageStore, providers::Providers,
+};
+
+pub struct AppState {
+    pub config: Config,
+    pub pool: Pool,
+    pub providers: Providers,
+    pub image_store: ImageStore,
+    pub events: EventBus,
+}

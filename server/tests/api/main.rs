@@ -1,0 +1,9 @@
+//! Tests of the HTTP API against PostgreSQL, with fake providers.
+#![allow(clippy::unwrap_used)]
+
+#[path = "../fakes/mod.rs"]
+pub mod fakes;
+#[path = "../support/mod.rs"]
+pub mod support;
+
+mod contract;

@@ -1,0 +1,8 @@
+//! Harness for tests that call the HTTP API of a running application.
+
+mod app;
+mod client;
+mod postgres_server;
+
+pub use app::*;
+pub use client::*;
