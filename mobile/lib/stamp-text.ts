@@ -1,6 +1,5 @@
-import { type ItemFieldValues, MAX_LENGTHS, type StampFieldValues } from '@/lib/stamp-schema';
-
-type Condition = ItemFieldValues['condition'];
+import { MAX_LENGTHS } from '@/lib/stamp-schema';
+import type { Condition, StampDetails } from '@/services/api/generated';
 
 export const CONDITION_LABELS: Record<Condition, string> = {
   unknown: 'Not sure',
@@ -31,7 +30,7 @@ export function capitalizeFirstLetter(text: string): string {
 }
 
 /** `2½c Numeral`, or `Netherlands 1876 2½c` without an issue name. Always a valid item title. */
-export function buildDefaultTitle(stamp: StampFieldValues): string {
+export function buildDefaultTitle(stamp: StampDetails): string {
   const denomination = stamp.denomination.replace(/([\d½¼¾])\s*cents?$/i, '$1c');
   const parts = stamp.issue_name
     ? [denomination, stamp.issue_name]
