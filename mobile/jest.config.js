@@ -21,7 +21,7 @@ function createProject(platform) {
     clearMocks: true,
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
-      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^@gorhom/bottom-sheet$': '<rootDir>/test/fake-bottom-sheet',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,

@@ -115,46 +115,44 @@ export function Sheet({
   );
 
   return (
-    <>
-      <BottomSheetModal
-        ref={modalRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        topInset={insets.top + spacing.sm}
-        enablePanDownToClose={!hasUnsavedChanges}
-        enableBlurKeyboardOnGesture
-        keyboardBlurBehavior="restore"
-        backdropComponent={renderBackdrop}
-        backgroundComponent={SheetBackground}
-        containerComponent={SheetContainer}
-        handleComponent={SheetHandle}
-        onDismiss={handleDismiss}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            onAccessibilityEscape={requestClose}
-            style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-          >
-            <View style={styles.header}>
-              <View style={styles.title}>
-                {overline ? <Text variant="overline">{overline}</Text> : null}
-                <Text variant="sectionTitle" accessibilityRole="header">
-                  {title}
-                </Text>
-              </View>
-              <IconButton
-                icon="close"
-                label="Close"
-                onPress={requestClose}
-                style={styles.closeButton}
-              />
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={insets.top + spacing.sm}
+      enablePanDownToClose={!hasUnsavedChanges}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          onAccessibilityEscape={requestClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          <View style={styles.header}>
+            <View style={styles.title}>
+              {overline ? <Text variant="overline">{overline}</Text> : null}
+              <Text variant="sectionTitle" accessibilityRole="header">
+                {title}
+              </Text>
             </View>
-            <IsInSheetContext value>{children}</IsInSheetContext>
+            <IconButton
+              icon="close"
+              label="Close"
+              onPress={requestClose}
+              style={styles.closeButton}
+            />
           </View>
-        </BottomSheetScrollView>
-      </BottomSheetModal>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
       <DiscardChangesDialog
         isOpen={isOpen && isConfirmingDiscard}
         onConfirm={() => {
@@ -163,7 +161,7 @@ export function Sheet({
         }}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
-    </>
+    </BottomSheetModal>
   );
 }
 

@@ -30,7 +30,9 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
     onChange(value + step);
   }
 
-  function handleChangeText(text: string): void {
+  function handleChangeText(typedText: string): void {
+    // NFKC converts full-width digits to ASCII.
+    const text = typedText.normalize('NFKC').trim();
     if (!/^\d*$/.test(text)) return;
     setDraft(text);
     if (text !== '') onChange(Math.min(max, Math.max(min, Number(text))));

@@ -1,0 +1,89 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Button } from './button';
+import { Sheet, SheetProvider } from './sheet';
+import { TextField } from './text-field';
+
+function NotesSheet({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Open" onPress={() => setIsOpen(true)} />
+      <Sheet
+        title="Details"
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        hasUnsavedChanges={hasUnsavedChanges}
+      >
+        <TextField label="Notes" />
+      </Sheet>
+    </>
+  );
+}
+
+async function pressButton(name: string) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openSheet({ hasUnsavedChanges = false } = {}) {
+  await render(
+    <GestureHandlerRootView>
+      <SheetProvider>
+        <NotesSheet hasUnsavedChanges={hasUnsavedChanges} />
+      </SheetProvider>
+    </GestureHandlerRootView>,
+  );
+  await pressButton('Open');
+  await screen.findByLabelText('Notes');
+}
+
+async function expectSheetToClose() {
+  await waitFor(() => expect(screen.queryByLabelText('Notes')).not.toBeOnTheScreen());
+}
+
+it('closes on Close', async () => {
+  await openSheet();
+
+  await pressButton('Close');
+
+  await expectSheetToClose();
+});
+
+it('opens again after closing', async () => {
+  await openSheet();
+  await pressButton('Close');
+
+  await pressButton('Open');
+
+  expect(await screen.findByLabelText('Notes')).toBeOnTheScreen();
+});
+
+it("closes on Android's back button", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openSheet();
+
+  await act(() => addEventListener.mock.lastCall[1]());
+
+  await expectSheetToClose();
+});
+
+it('stays open when the user keeps unsaved changes', async () => {
+  await openSheet({ hasUnsavedChanges: true });
+  await pressButton('Close');
+
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Notes')).toBeOnTheScreen();
+});
+
+it('closes when the user discards unsaved changes', async () => {
+  await openSheet({ hasUnsavedChanges: true });
+  await pressButton('Close');
+
+  await pressButton('Discard');
+
+  await expectSheetToClose();
+});
