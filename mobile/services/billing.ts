@@ -1,9 +1,8 @@
-type SubscriptionPlan = 'weekly' | 'monthly' | 'annual';
-type SubscriptionStatus = 'active' | 'trialing' | 'past_due' | 'canceled' | 'expired';
+import type { Plan, SubscriptionStatus } from '@/services/api/generated';
 
 /** A plan as the store sells it to this user. */
 export interface PlanOffer {
-  plan: SubscriptionPlan;
+  plan: Plan;
   /** The decimal amount billed each period, in `currency`. */
   price: string;
   currency: string;
@@ -32,7 +31,7 @@ export class BillingError extends Error {
 /** The app store. Every method rejects with a `BillingError`. */
 export interface Billing {
   getPlans(): Promise<PlanOffer[]>;
-  purchase(plan: SubscriptionPlan): Promise<Purchase>;
+  purchase(plan: Plan): Promise<Purchase>;
   /** Looks up the store account's latest purchase, and may prompt for its credentials. */
   restore(): Promise<Purchase | null>;
   /** Returns the latest purchase known to this device, without a prompt. */

@@ -58,7 +58,9 @@ it('runs at most three downloads at once', async () => {
 
 it('downloads a photo that comes on screen before the queued ones', async () => {
   photoStore.setImageKeys(['a', 'b', 'c', 'd', 'e']);
-  fileStore.downloadFile.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 10)));
+  fileStore.downloadFile.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 10)),
+  );
   await photoStore.start();
 
   photoStore.subscribe({ imageKey: 'e', size: 'full' }, () => {});

@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
+
+import { setIsConnected } from '@/test/fake-net-info';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // expo-router's testing library replaces Reanimated with this module; sheets need the real one.
@@ -14,11 +17,24 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('@/test/fake-net-info'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{ timeZone: 'UTC' }]),
+  getLocales: jest.fn(() => [{ languageTag: 'en-US', currencyCode: 'USD' }]),
+}));
 
 setUpTests();
 
-beforeEach(() => AsyncStorage.clear());
+// The query cache's garbage collection timers would keep Jest running for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (interval) => clearInterval(interval),
+});
+
+beforeEach(async () => {
+  setIsConnected(true);
+  await AsyncStorage.clear();
+});

@@ -1,7 +1,8 @@
 import { AxiosError, isAxiosError, isCancel } from 'axios';
 
-/** The server's error code, or `offline`, `timeout`, `cancelled` or `unexpected_response`. */
-export type ApiErrorCode = string;
+import type { ErrorCode } from '@/services/api/generated';
+
+export type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'cancelled' | 'unexpected_response';
 
 /** A failed request. `message` is for logs; `getErrorMessage` gives the text for users. */
 export class ApiError extends Error {

@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ConsentSheet } from '@/components/app/consent-sheet';
+import { QueryProvider } from '@/components/app/query-provider';
+import { SheetProvider } from '@/components/ui/sheet';
+import { AccessGateProvider } from '@/contexts/access-gate-context';
+import { useSession } from '@/contexts/session-context';
+
+export default function SignedInLayout(): ReactElement | null {
+  const { session } = useSession();
+  if (!session) {
+    return null;
+  }
+
+  // The key discards every in-memory cache when the user changes.
+  return (
+    <QueryProvider key={session.account.id}>
+      <AccessGateProvider>
+        <SheetProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="index" />
+            <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
+            <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+          </Stack>
+          <ConsentSheet />
+        </SheetProvider>
+      </AccessGateProvider>
+    </QueryProvider>
+  );
+}

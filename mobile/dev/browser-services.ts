@@ -1,0 +1,42 @@
+import { TextInput } from 'react-native';
+
+import { browserFileStore } from '@/dev/browser-file-store';
+import { SECURE_STORE_PREFIX } from '@/dev/storage-keys';
+import type { PlatformServices } from '@/services/device-services';
+
+async function saveAsDownload(path: string): Promise<void> {
+  const uri = await browserFileStore.resolveUri(path);
+  if (uri === null) {
+    throw new Error(`no file to share at path ${path}`);
+  }
+  const link = document.createElement('a');
+  link.href = uri;
+  link.download = path.slice(path.lastIndexOf('/') + 1);
+  link.click();
+}
+
+/** Stand-ins for the native modules that a browser lacks. */
+export const browserServices: PlatformServices = {
+  secureStore: {
+    getItemAsync: async (key) => localStorage.getItem(SECURE_STORE_PREFIX + key),
+    setItemAsync: async (key, value) => localStorage.setItem(SECURE_STORE_PREFIX + key, value),
+    deleteItemAsync: async (key) => localStorage.removeItem(SECURE_STORE_PREFIX + key),
+  },
+  fileStore: browserFileStore,
+  sharing: { shareFile: saveAsDownload },
+  system: {
+    openSettings: async () => alert("Change this site's permissions in the browser's address bar."),
+    setColorScheme(colorScheme) {
+      document.documentElement.style.colorScheme =
+        colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+    },
+  },
+  createFilePart: async (uri) => (await fetch(uri)).blob(),
+};
+
+export function installBrowserPolyfills(): void {
+  // BottomSheetTextInput calls this function, which react-native-web has under its former name.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  });
+}
