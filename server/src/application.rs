@@ -11,7 +11,7 @@ use secrecy::ExposeSecret;
 
 use crate::{
     config::Config, database, events::EventBus, image_store::ImageStore, logging,
-    providers::Providers, state::AppState,
+    providers::Providers, state::AppState, valuation::SearchLocks,
 };
 
 /// Longer than the slowest provider call, so that requests in flight complete.
@@ -48,6 +48,7 @@ impl Application {
             providers,
             image_store,
             events: EventBus::default(),
+            search_locks: SearchLocks::default(),
         });
         Ok(Self {
             state,

@@ -15,6 +15,7 @@ pub mod image_store;
 pub mod items;
 pub mod jobs;
 pub mod logging;
+pub mod money;
 pub mod providers;
 pub mod quota;
 pub mod routes;

@@ -222,6 +222,7 @@ diesel::table! {
         suggested_catalogue_hint -> Nullable<Text>,
         rate_date -> Nullable<Date>,
         fetched_at -> Timestamptz,
+        priced_at -> Timestamptz,
     }
 }
 

@@ -1,7 +1,8 @@
 //! Dependencies shared by all handlers and jobs.
 
 use crate::{
-    config::Config, database::Pool, events::EventBus, image_store::ImageStore, providers::Providers,
+    config::Config, database::Pool, events::EventBus, image_store::ImageStore,
+    providers::Providers, valuation::SearchLocks,
 };
 
 pub struct AppState {
@@ -10,4 +11,5 @@ pub struct AppState {
     pub providers: Providers,
     pub image_store: ImageStore,
     pub events: EventBus,
+    pub search_locks: SearchLocks,
 }

@@ -6,6 +6,8 @@ CREATE TABLE exchange_rates (
     PRIMARY KEY (rate_date, currency)
 );
 
+CREATE INDEX exchange_rates_currency_index ON exchange_rates (currency);
+
 CREATE TABLE market_searches (
     normalized_query TEXT PRIMARY KEY,
     listings JSONB NOT NULL,
@@ -20,7 +22,9 @@ CREATE TABLE valuations (
     market_status TEXT NOT NULL CHECK (market_status IN ('available', 'unavailable', 'quota_exceeded')),
     suggested_catalogue_hint TEXT,
     rate_date DATE,
-    fetched_at TIMESTAMPTZ NOT NULL
+    fetched_at TIMESTAMPTZ NOT NULL,
+    -- Equals created_at of the estimates made from this search.
+    priced_at TIMESTAMPTZ NOT NULL
 );
 
 CREATE TABLE similar_listings (

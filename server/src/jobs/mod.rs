@@ -8,7 +8,7 @@ use futures_util::{FutureExt, future::BoxFuture};
 pub use purge::purge_deleted_data;
 use tokio_cron_scheduler::JobScheduler;
 
-use crate::state::AppState;
+use crate::{exchange_rates::refresh_exchange_rates, state::AppState};
 
 #[derive(Clone, Copy)]
 struct Job {
@@ -18,11 +18,19 @@ struct Job {
     task: fn(&AppState) -> BoxFuture<'_, anyhow::Result<()>>,
 }
 
-const JOBS: &[Job] = &[Job {
-    name: "purge_deleted_data",
-    schedule: "0 */15 * * * *",
-    task: |state| purge_deleted_data(state, Utc::now()).boxed(),
-}];
+const JOBS: &[Job] = &[
+    Job {
+        name: "purge_deleted_data",
+        schedule: "0 */15 * * * *",
+        task: |state| purge_deleted_data(state, Utc::now()).boxed(),
+    },
+    Job {
+        name: "refresh_exchange_rates",
+        // The ECB publishes at about 16:00 Central European Time.
+        schedule: "0 0 16 * * *",
+        task: |state| refresh_exchange_rates(state).boxed(),
+    },
+];
 
 async fn run_job(job: Job, state: Data<AppState>) {
     if let Err(error) = (job.task)(&state).await {

@@ -8,6 +8,7 @@ use crate::{
     database::Connection,
     schema::{apple_nonces, chat_threads, magic_codes, sessions, usage_counters},
     state::AppState,
+    valuation,
 };
 
 /// Longer than the longest quota window.
@@ -39,5 +40,6 @@ async fn delete_expired_rows(connection: &mut Connection, now: DateTime<Utc>) ->
         .filter(chat_threads::title.is_null())
         .filter(chat_threads::created_at.le(now - EMPTY_THREAD_RETENTION));
     diesel::delete(empty_threads).execute(connection).await?;
-    Ok(())
+
+    valuation::purge_expired_searches(connection, now).await
 }

@@ -3,7 +3,8 @@ use std::time::Duration;
 use actix_web::web::Data;
 use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
 use perfora_server::{
-    application::Application, auth::SessionResponse, config::Config, routes, state::AppState,
+    application::Application, auth::SessionResponse, config::Config,
+    exchange_rates::refresh_exchange_rates, routes, state::AppState,
 };
 use serde_json::json;
 use tempfile::TempDir;
@@ -59,6 +60,7 @@ impl TestApp {
             .await
             .unwrap();
         let state = application.state.clone();
+        refresh_exchange_rates(&state).await.unwrap();
         let base_url = format!("http://{}", application.address);
         tokio::spawn(application.serve(routes::configure_routes, std::future::pending()));
         Self {

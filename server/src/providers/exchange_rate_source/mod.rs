@@ -1,9 +1,12 @@
 //! Daily exchange rates.
 
+mod ecb;
+
 use std::collections::BTreeMap;
 
 use async_trait::async_trait;
 use chrono::NaiveDate;
+pub use ecb::EcbClient;
 use rust_decimal::Decimal;
 
 use super::ProviderError;

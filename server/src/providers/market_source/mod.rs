@@ -1,6 +1,9 @@
 //! Search of current marketplace listings.
 
+pub mod ebay;
+
 use async_trait::async_trait;
+pub use ebay::EbayClient;
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 
@@ -16,6 +19,7 @@ pub struct Listing {
     pub item_url: String,
     /// Opaque value that is equal for listings of one seller.
     pub seller_key: Option<String>,
+    /// Leaf categories, primary first.
     pub category_ids: Vec<String>,
     /// Whether the buyer picks one of several variations.
     pub has_variations: bool,

@@ -1,0 +1,128 @@
+//! Stored estimates. Those of an item are its price history.
+
+use chrono::{DateTime, NaiveDate, Utc};
+use diesel::prelude::*;
+use diesel_async::RunQueryDsl;
+use rust_decimal::Decimal;
+use uuid::Uuid;
+
+use super::{listing_store::find_valuation, models::Estimate};
+use crate::{
+    database::Connection,
+    exchange_rates::ExchangeRates,
+    schema::value_estimates,
+    stamps::{Condition, StampDetails},
+};
+
+#[derive(Clone, Debug, HasQuery, Insertable, PartialEq)]
+#[diesel(table_name = value_estimates)]
+pub struct EstimateRow {
+    pub id: Uuid,
+    pub scan_id: Uuid,
+    /// `None` until the estimate is bound to an item.
+    pub item_id: Option<Uuid>,
+    pub condition: Condition,
+    pub low: Decimal,
+    pub median: Decimal,
+    pub high: Decimal,
+    pub average: Decimal,
+    pub listing_count: i32,
+    pub currency: String,
+    pub rate_date: Option<NaiveDate>,
+    pub is_condition_fallback: bool,
+    pub price_change: Option<Decimal>,
+    pub fetched_at: DateTime<Utc>,
+    pub created_at: DateTime<Utc>,
+}
+
+impl EstimateRow {
+    /// Converts at the estimate's own rate date. Returns `None` if `rates` lack either currency.
+    pub fn convert(&self, rates: &ExchangeRates, currency: &str) -> Option<Estimate> {
+        let convert_amount =
+            |amount| rates.convert(amount, &self.currency, currency, self.rate_date);
+        Some(Estimate {
+            id: self.id,
+            condition: self.condition,
+            low: convert_amount(self.low)?,
+            median: convert_amount(self.median)?,
+            high: convert_amount(self.high)?,
+            average: convert_amount(self.average)?,
+            listing_count: self.listing_count,
+            currency: currency.to_owned(),
+            is_condition_fallback: self.is_condition_fallback,
+            fetched_at: self.fetched_at,
+        })
+    }
+}
+
+pub async fn insert_estimates(
+    connection: &mut Connection,
+    estimates: &[EstimateRow],
+) -> QueryResult<()> {
+    if !estimates.is_empty() {
+        diesel::insert_into(value_estimates::table)
+            .values(estimates)
+            .execute(connection)
+            .await?;
+    }
+    Ok(())
+}
+
+/// Loads the estimates that the pricing of `priced_at` produced.
+pub async fn load_pricing_estimates(
+    connection: &mut Connection,
+    scan_id: Uuid,
+    priced_at: DateTime<Utc>,
+) -> QueryResult<Vec<EstimateRow>> {
+    EstimateRow::query()
+        .filter(value_estimates::scan_id.eq(scan_id))
+        .filter(value_estimates::created_at.eq(priced_at))
+        .order(value_estimates::condition)
+        .load(connection)
+        .await
+}
+
+/// Finds an estimate, provided that it was made for this scan as `stamp`.
+pub async fn find_scan_estimate(
+    connection: &mut Connection,
+    scan_id: Uuid,
+    stamp: &StampDetails,
+    estimate_id: Uuid,
+) -> QueryResult<Option<EstimateRow>> {
+    let valuation = find_valuation(connection, scan_id).await?;
+    if !valuation.is_some_and(|valuation| valuation.is_for_stamp(stamp)) {
+        return Ok(None);
+    }
+    EstimateRow::query()
+        .find(estimate_id)
+        .filter(value_estimates::scan_id.eq(scan_id))
+        .first(connection)
+        .await
+        .optional()
+}
+
+/// Makes `estimate` the item's first history point and deletes the scan's other estimates.
+pub async fn bind_estimate(
+    connection: &mut Connection,
+    estimate: &EstimateRow,
+    item_id: Uuid,
+) -> QueryResult<()> {
+    diesel::update(value_estimates::table.find(estimate.id))
+        .set(value_estimates::item_id.eq(item_id))
+        .execute(connection)
+        .await?;
+    delete_unbound_estimates(connection, estimate.scan_id).await
+}
+
+pub async fn delete_unbound_estimates(
+    connection: &mut Connection,
+    scan_id: Uuid,
+) -> QueryResult<()> {
+    let unbound_estimates = value_estimates::table
+        .filter(value_estimates::scan_id.eq(scan_id))
+        .filter(value_estimates::item_id.is_null());
+    diesel::delete(unbound_estimates)
+        .execute(connection)
+        .await?;
+    Ok(())
+}

@@ -1,0 +1,121 @@
+//! Catalogue numbers, and how those of a title compare with a stamp's hint.
+
+use std::fmt;
+
+use super::comparison::Agreement;
+use super::vocabulary::catalogues::SCOTT;
+
+/// A stock number is unlikely to fall this close to the hint by chance.
+const MAX_NEIGHBOUR_DISTANCE: u32 = 15;
+/// Smaller unlabelled numbers are usually counts or part of a subject, such as `Apollo 11`.
+const MIN_UNLABELLED_NUMBER: u32 = 101;
+
+/// What a title says about the catalogue of a number.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Label {
+    /// `Scott 231`, `SG 8`.
+    Catalogue(&'static str),
+    /// `#231` or `US 231 used`, which on eBay US mean Scott.
+    ImpliedScott,
+    /// `No. 12`, `Nr. 12`: the seller's national catalogue.
+    ImpliedNational,
+    /// Possibly no catalogue number at all.
+    Missing,
+}
+
+#[derive(Debug, Clone, PartialEq, Eq)]
+pub struct CatalogueNumber {
+    pub label: Label,
+    pub prefix: String,
+    pub number: u32,
+    pub suffix: String,
+    /// Whether more numbers follow, as in `230-245` or `808, 809`.
+    pub starts_range: bool,
+}
+
+/// Whether `numbers` hold a range, a list, or two numbers of one named catalogue.
+pub fn names_several_stamps(numbers: &[CatalogueNumber]) -> bool {
+    numbers.iter().any(|first| {
+        let is_other_stamp =
+            |second: &CatalogueNumber| first.label == second.label && first.number != second.number;
+        first.starts_range || (first.has_named_catalogue() && numbers.iter().any(is_other_stamp))
+    })
+}
+
+impl CatalogueNumber {
+    /// The catalogue of a hint; Scott if it names none.
+    pub fn get_catalogue(&self) -> &'static str {
+        match self.label {
+            Label::Catalogue(name) => name,
+            _ => SCOTT,
+        }
+    }
+
+    pub fn has_label(&self) -> bool {
+        self.label != Label::Missing
+    }
+
+    /// Compares this hint with the `numbers` of a title, within the hint's catalogue only.
+    pub fn compare_with(&self, numbers: &[Self]) -> Agreement {
+        if self.find_conflict(numbers).is_some() {
+            Agreement::Conflict
+        } else if self
+            .select_comparable(numbers)
+            .any(|number| self.is_same_number(number))
+        {
+            Agreement::Match
+        } else {
+            Agreement::Unknown
+        }
+    }
+
+    /// Returns the number that a title gives in place of this hint.
+    pub fn find_conflict<'title>(&self, numbers: &'title [Self]) -> Option<&'title Self> {
+        if self
+            .select_comparable(numbers)
+            .any(|number| self.is_same_number(number))
+        {
+            return None;
+        }
+        let is_scott = self.get_catalogue() == SCOTT;
+        self.select_comparable(numbers)
+            .find(|number| match number.label {
+                Label::Catalogue(_) => true,
+                Label::ImpliedScott => is_scott,
+                Label::ImpliedNational => !is_scott,
+                Label::Missing => is_scott && self.is_neighbour(number),
+            })
+    }
+
+    /// Selects the numbers labelled with this hint's catalogue or, failing that, with none.
+    fn select_comparable<'title>(
+        &self,
+        numbers: &'title [Self],
+    ) -> impl Iterator<Item = &'title Self> + use<'title> {
+        let label = Label::Catalogue(self.get_catalogue());
+        let is_catalogue_named = numbers.iter().any(|number| number.label == label);
+        numbers.iter().filter(move |number| {
+            number.label == label || !(is_catalogue_named || number.has_named_catalogue())
+        })
+    }
+
+    fn has_named_catalogue(&self) -> bool {
+        matches!(self.label, Label::Catalogue(_))
+    }
+
+    fn is_same_number(&self, other: &Self) -> bool {
+        self.prefix == other.prefix && self.number == other.number && self.suffix == other.suffix
+    }
+
+    fn is_neighbour(&self, other: &Self) -> bool {
+        self.prefix == other.prefix
+            && self.number.abs_diff(other.number) <= MAX_NEIGHBOUR_DISTANCE
+            && (!other.prefix.is_empty() || other.number >= MIN_UNLABELLED_NUMBER)
+    }
+}
+
+impl fmt::Display for CatalogueNumber {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        write!(formatter, "{}{}{}", self.prefix, self.number, self.suffix)
+    }
+}

@@ -1,0 +1,72 @@
+//! Removes the numbers of a title that describe neither the stamp's identity nor a quantity.
+
+use std::sync::LazyLock;
+
+use regex::Regex;
+
+use super::text::{SEPARATOR, compile_pattern, extract_matches};
+
+/// Words that turn the preceding number into a count.
+pub const COUNT_NOUNS: &str = "stamps|diff|different|values|vals|pcs|pieces|werte|marken|timbres|valeurs|valori|francobolli|sellos";
+
+const AMOUNT: &str = r"\d+(?:[.,]\d+)*";
+const CURRENCY: &str = r"(?:(?:us|c|a)?\$|£|€|euros?|eur|usd|gbp)";
+const GAUGE: &str = r"(?:[7-9]|1[0-7])(?: [13]/[24]|[.,]\d+)?";
+const MONTH: &str = "(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|january|february|march|\
+    april|june|july|august|september|october|november|december)";
+
+static NOISE: LazyLock<Regex> = LazyLock::new(|| {
+    let patterns = [
+        // Catalogue values: `CV $250`, `SG £40`, `Mi. 80,- €`.
+        &format!(
+            r"\b(?:s?cv|cat|catalog|catalogue|cote|kw|retail)(?:[ .]*val(?:ue)?)?[ .:=]*{CURRENCY}?[ +]*{AMOUNT}\b"
+        ),
+        &format!(r"\b(?:scott|sc|sg)[ .]*{CURRENCY} ?{AMOUNT}"),
+        &format!(r"\b(?:michel|mi)[ .]*{AMOUNT}(?:,-+| ?(?:€|euro?\b))"),
+        // Perforation gauges: `perf 12`, `11x10 1/2`.
+        &format!(r"\b(?:perfs?|perforation|dent|gez)[ .]*{GAUGE}(?: ?x ?{GAUGE})?\b"),
+        &format!(r"\bp?{GAUGE} ?x ?{GAUGE}\b"),
+        // Production details and numeric grades: `plate 77`, `type 2`, `PSE 90`.
+        r"\b(?:plate|plt|pl|pos|position|type|die|wmk|watermark|wz)[ .]*(?:#|no\b|number)?[ .]*\d+\b",
+        r"\bp# ?\d+",
+        r"\b(?:graded?|pse|psag|vf|xf|superb)[ -]?(?:[7-9][058]|100)j?\b",
+        // Measurements and ordinals: `4 margins`, `22 mm`, `50th`.
+        r"\b[1-4][ -](?:[a-z]+ )?margins?\b",
+        &format!(r"\b{AMOUNT} ?mm\b"),
+        r"\b\d+(?:st|nd|rd|th)\b",
+        // Years of certificates and postmarks: `2019 PSE cert`, `dated 1895`.
+        r"\b(?:19[3-9]|20\d)\d\)? (?:[a-z.]+ ){0,2}cert",
+        r"\b(?:cert|certificate|dated)[ .(]*\d{4,}\b",
+        // People named Scott, whose name may precede a denomination.
+        r"\b(?:winfield|general|gen|captain|capt|walter|stuart)\.? scott\b",
+    ];
+    compile_pattern(&patterns.join("|"))
+});
+
+static STOCK_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(&format!(
+        r"\b(?:lot|los|lotto|lote|item|stock|stk|ref|sku|inv|id)[ .:-]*(?:#|no|nr|n°)?[ .]*[a-w]{{0,3}}-?\d\w*(?<count_noun> (?:{COUNT_NOUNS})\b)?"
+    ))
+});
+
+static FULL_DATE: LazyLock<Regex> = LazyLock::new(|| {
+    let patterns = [
+        r"\b\d\d?/\d\d?/\d{2,4}\b",
+        r"\b\d\d?\.\d\d?\.\d{2,4}\b",
+        &format!(r"\b{MONTH}[ .-]+\d\d?[ ,-]+\d{{2,4}}\b"),
+        &format!(r"\b\d\d?[ -]{MONTH}[ .,-]+\d{{2,4}}\b"),
+    ];
+    compile_pattern(&patterns.join("|"))
+});
+
+pub fn remove_noise(text: &mut String) {
+    *text = NOISE.replace_all(text, SEPARATOR).into_owned();
+    extract_matches(text, &STOCK_NUMBER, SEPARATOR, |found| {
+        found.get_group("count_noun").is_empty().then_some(())
+    });
+}
+
+/// Removes dates with a day, such as `Jun 19, 1935`, and returns whether there was one.
+pub fn remove_full_dates(text: &mut String) -> bool {
+    !extract_matches(text, &FULL_DATE, SEPARATOR, |_| Some(())).is_empty()
+}

@@ -1,0 +1,183 @@
+//! Finds the vocabulary's phrases in a title: whole words, longest phrase first, with negation.
+
+use std::collections::HashMap;
+use std::sync::LazyLock;
+
+use regex::Regex;
+
+use super::text::{compile_pattern, split_row};
+use super::vocabulary::list_rows;
+
+/// How many unknown words may separate a negation from its term: `no hidden faults`.
+const NEGATION_WORD_LIMIT: usize = 1;
+/// The same for an origin: `from an old time collection`.
+const ORIGIN_WORD_LIMIT: usize = 4;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Meaning {
+    Condition(ConditionTerm),
+    Variety(Variety),
+    NotGenuine,
+    /// Merchandise, unless the title states a stamp's condition; stamps also depict these things.
+    PossibleMerchandise,
+    Cover,
+    /// The occasion of an event cover; stamps also commemorate these.
+    PossibleCover,
+    Multiple,
+    /// Several stamps, unless the title offers a single from them.
+    Group,
+    Single,
+    /// Introduces where a single came from: `from set`.
+    Origin,
+    Negation,
+    Conjunction,
+    Issuer,
+    Colour,
+    Grade,
+    /// A philatelic phrase that is no evidence. It hides the shorter phrases that it contains.
+    Neutral,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum ConditionTerm {
+    Mint,
+    Gum,
+    Used,
+    CancelledToOrder,
+    Postmark,
+    Damage,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Variety {
+    Imperforate,
+    Overprint,
+    Coil,
+    Error,
+    Perfin,
+    Precancel,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub struct Term {
+    pub phrase: &'static str,
+    pub meaning: Meaning,
+}
+
+struct Entry {
+    tokens: Vec<&'static str>,
+    term: Term,
+}
+
+/// An abbreviation such as `s/s` or `o.g`, a word, a symbol, or punctuation that ends a clause.
+static TOKEN: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"[a-z][/.][a-z]\b|[a-z0-9]+|⊙|¤|[,;|]"));
+
+/// The vocabulary by first token, longest phrase first.
+static ENTRIES: LazyLock<HashMap<&str, Vec<Entry>>> = LazyLock::new(|| {
+    let mut entries: HashMap<&str, Vec<Entry>> = HashMap::new();
+    for (meaning, row) in list_rows() {
+        for phrase in split_row(row) {
+            let tokens = split_tokens(phrase);
+            let term = Term { phrase, meaning };
+            entries
+                .entry(tokens[0])
+                .or_default()
+                .push(Entry { tokens, term });
+        }
+    }
+    for alternatives in entries.values_mut() {
+        alternatives.sort_by_key(|entry| std::cmp::Reverse(entry.tokens.len()));
+    }
+    entries
+});
+
+/// Returns the meaning of `phrase` if the whole of it is in the vocabulary.
+pub fn find_meaning(phrase: &str) -> Option<Meaning> {
+    let tokens = split_tokens(phrase);
+    let entry = find_longest_entry(&tokens)?;
+    (entry.tokens.len() == tokens.len()).then_some(entry.term.meaning)
+}
+
+/// Returns the terms of normalized `text` that no negation or origin cancels.
+pub fn find_terms(text: &str) -> Vec<Term> {
+    let tokens = split_tokens(text);
+    let mut terms = Vec::new();
+    let mut scope: Option<Scope> = None;
+    let mut index = 0;
+    while index < tokens.len() {
+        let Some(Entry {
+            tokens: phrase_tokens,
+            term,
+        }) = find_longest_entry(&tokens[index..])
+        else {
+            scope = scope.and_then(|scope| scope.skip_token(tokens[index]));
+            index += 1;
+            continue;
+        };
+        index += phrase_tokens.len();
+        match (term.meaning, scope) {
+            (Meaning::Negation, _) => {
+                scope = Some(Scope {
+                    opener: Meaning::Negation,
+                    words_left: NEGATION_WORD_LIMIT,
+                })
+            }
+            (Meaning::Origin, _) => {
+                scope = Some(Scope {
+                    opener: Meaning::Origin,
+                    words_left: ORIGIN_WORD_LIMIT,
+                })
+            }
+            (Meaning::Conjunction, _) => {}
+            // Only a list continues the scope: `no thins or tears`.
+            (meaning, Some(open_scope)) if open_scope.cancels(meaning) => {
+                scope = Some(Scope {
+                    words_left: 0,
+                    ..open_scope
+                })
+            }
+            _ => {
+                scope = scope.and_then(|scope| scope.skip_token(term.phrase));
+                terms.push(*term);
+            }
+        }
+    }
+    terms
+}
+
+/// The words that follow a negation or an origin.
+#[derive(Clone, Copy)]
+struct Scope {
+    opener: Meaning,
+    words_left: usize,
+}
+
+impl Scope {
+    fn cancels(self, meaning: Meaning) -> bool {
+        match meaning {
+            Meaning::Multiple | Meaning::Group => true,
+            Meaning::Condition(ConditionTerm::Damage | ConditionTerm::Postmark)
+            | Meaning::Variety(_)
+            | Meaning::NotGenuine
+            | Meaning::Cover => self.opener == Meaning::Negation,
+            _ => false,
+        }
+    }
+
+    fn skip_token(self, token: &str) -> Option<Self> {
+        let words_left = self.words_left.checked_sub(1)?;
+        (!matches!(token, "," | ";")).then_some(Self { words_left, ..self })
+    }
+}
+
+fn split_tokens(text: &str) -> Vec<&str> {
+    TOKEN.find_iter(text).map(|token| token.as_str()).collect()
+}
+
+fn find_longest_entry(tokens: &[&str]) -> Option<&'static Entry> {
+    let alternatives = ENTRIES.get(*tokens.first()?)?;
+    alternatives
+        .iter()
+        .find(|entry| tokens.starts_with(&entry.tokens))
+}

@@ -1,0 +1,56 @@
+use crate::valuation::listing_filter::terms::{ConditionTerm, Meaning};
+
+pub const CONDITIONS: &[(Meaning, &str)] = &[
+    (
+        Meaning::Condition(ConditionTerm::Mint),
+        "mint, unused, un used, never used, not used, uncancelled, uncanceled, mnh, mnhog, muh, \
+         nhm, umm, u/m, mh, m/h, m/m, mlh, mvlh, mhr, lmm, mhog, mog, mng, postfrisch, pfr, \
+         ungebraucht, ungestempelt, neuf, neufs, nsc, nsg, nuovo, nuovi, nuova, nuevo, postfris, \
+         ongebruikt",
+    ),
+    (
+        Meaning::Condition(ConditionTerm::Gum),
+        "nh, um, mm, lh, vlh, hh, hr, og, o.g, ognh, oglh, ogh, vfnh, ng, ngai, f h, vf h, xf h, \
+         hinged, never hinged, not hinged, unhinged, mounted, unmounted, gum, no gum, \
+         without gum, falz, falzrest, falzspur, ohne falz, ohne gummi, charniere, \
+         sans charniere, sans gomme, gomma integra, linguellato, linguella, senza linguella, \
+         senza gomma, s.g, fijasellos, charnela, sin goma",
+    ),
+    (
+        Meaning::Condition(ConditionTerm::Used),
+        "used, u, gu, fu, f/u, vfu, gestempelt, gest, gebraucht, oblitere, obliteres, obl, usato, \
+         usati, annullato, timbrato, usado, matasellado, gebruikt, gestempeld, ⊙",
+    ),
+    (
+        Meaning::Condition(ConditionTerm::CancelledToOrder),
+        "cto, cancelled to order, canceled to order, favor cancel, gefalligkeitsstempel",
+    ),
+    (
+        Meaning::Condition(ConditionTerm::Postmark),
+        "cancel, cancels, cancelled, canceled, cancellation, canc, cxl, ccl, postmark, postmarked, \
+         pmk, cds, son, maltese cross, mx, first day cancel, on piece, on paper, off paper, \
+         stempel, sst, esst, briefstuck, cad, fragment, annullo, frammento, fragmento",
+    ),
+    (
+        Meaning::Condition(ConditionTerm::Damage),
+        "damage, damaged, fault, faults, faulty, flt, flts, flaws, defect, defects, defective, \
+         thin, thins, thinned, tear, tears, torn, crease, creases, creased, pinhole, pinholes, \
+         pin hole, scuff, scuffed, scrape, stain, stains, stained, foxing, rust, toning, \
+         tone spot, tone spots, short perf, short perfs, pulled perf, pulled perfs, missing perf, \
+         missing perfs, clipped perfs, trimmed perfs, missing corner, rounded corner, \
+         spacefiller, filler, repair, repaired, regummed, regum, rg, reperfed, reperforated, \
+         reperf, rp, mangel, dunne stelle, riss, knick, zahnfehler, stockfleckig, nachgummiert, \
+         ii wahl, defaut, defauts, defectueux, aminci, pli, dent courte, rousseurs, regomme, \
+         second choix, difettoso, difetti, assottigliato, strappo, piega, ruggine, rigommato, \
+         seconda scelta, defecto, adelgazado",
+    ),
+    (
+        Meaning::Grade,
+        "avg, vg, f, fvf, vf, xf, ef, fine, superb, gem, sound, pracht, tb, ttb, spl",
+    ),
+    (
+        Meaning::Neutral,
+        "fault free, thin paper, thin hard paper, stained glass, u boat, franklin mint, \
+         stamp, stamps, postage, airmail, briefmarke, timbre, francobollo, sello",
+    ),
+];

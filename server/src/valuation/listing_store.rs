@@ -1,0 +1,112 @@
+//! The latest listings of each scan or item, with the search that found them.
+
+use chrono::{DateTime, NaiveDate, Utc};
+use diesel::prelude::*;
+use diesel_async::RunQueryDsl;
+use serde_json::{Value, json};
+use uuid::Uuid;
+
+use super::{
+    classification::ClassifiedListing, estimates::delete_unbound_estimates, models::MarketStatus,
+    pricing::Pricing,
+};
+use crate::{
+    database::Connection,
+    schema::{similar_listings, valuations},
+    stamps::StampDetails,
+};
+
+#[derive(HasQuery, Insertable)]
+#[diesel(table_name = valuations)]
+pub struct ValuationRow {
+    pub scan_id: Uuid,
+    stamp: Value,
+    pub search_query: String,
+    pub market_status: MarketStatus,
+    pub suggested_catalogue_hint: Option<String>,
+    pub rate_date: Option<NaiveDate>,
+    pub fetched_at: DateTime<Utc>,
+    pub priced_at: DateTime<Utc>,
+}
+
+impl ValuationRow {
+    pub fn is_for_stamp(&self, stamp: &StampDetails) -> bool {
+        self.stamp == json!(stamp)
+    }
+}
+
+pub async fn find_valuation(
+    connection: &mut Connection,
+    scan_id: Uuid,
+) -> QueryResult<Option<ValuationRow>> {
+    ValuationRow::query()
+        .find(scan_id)
+        .first(connection)
+        .await
+        .optional()
+}
+
+pub async fn load_listings(
+    connection: &mut Connection,
+    scan_id: Uuid,
+) -> QueryResult<Vec<ClassifiedListing>> {
+    ClassifiedListing::query()
+        .filter(similar_listings::scan_id.eq(scan_id))
+        .load(connection)
+        .await
+}
+
+pub async fn count_listings(connection: &mut Connection, scan_id: Uuid) -> QueryResult<i64> {
+    similar_listings::table
+        .filter(similar_listings::scan_id.eq(scan_id))
+        .count()
+        .get_result(connection)
+        .await
+}
+
+/// Replaces the scan's listings, unless the search failed and the stored ones are for the same
+/// stamp. Must run in a transaction that has locked the scan's row or its user's.
+pub async fn store_listings(
+    connection: &mut Connection,
+    scan_id: Uuid,
+    pricing: &Pricing,
+) -> QueryResult<()> {
+    let previous_valuation = find_valuation(connection, scan_id).await?;
+    let is_same_stamp =
+        previous_valuation.is_some_and(|valuation| valuation.is_for_stamp(&pricing.stamp));
+    if !is_same_stamp {
+        delete_unbound_estimates(connection, scan_id).await?;
+    } else if pricing.market_status != MarketStatus::Available && pricing.listings.is_empty() {
+        return Ok(());
+    }
+
+    diesel::delete(valuations::table.find(scan_id))
+        .execute(connection)
+        .await?;
+    let valuation = ValuationRow {
+        scan_id,
+        stamp: json!(pricing.stamp),
+        search_query: pricing.search_query.clone(),
+        market_status: pricing.market_status,
+        suggested_catalogue_hint: pricing.suggested_catalogue_hint.clone(),
+        rate_date: pricing.converter.rate_date,
+        fetched_at: pricing.fetched_at,
+        priced_at: pricing.priced_at,
+    };
+    diesel::insert_into(valuations::table)
+        .values(valuation)
+        .execute(connection)
+        .await?;
+    let rows: Vec<_> = pricing
+        .listings
+        .iter()
+        .map(|listing| (similar_listings::scan_id.eq(scan_id), listing))
+        .collect();
+    if !rows.is_empty() {
+        diesel::insert_into(similar_listings::table)
+            .values(rows)
+            .execute(connection)
+            .await?;
+    }
+    Ok(())
+}
