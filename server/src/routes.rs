@@ -13,7 +13,7 @@ use utoipa_actix_web::{AppExt, service_config::ServiceConfig};
 use crate::{
     account, auth, chat, collection,
     error::{ApiError, ErrorCode, ErrorResponse},
-    events, exchange_rates, health, items, scans, subscriptions, valuation,
+    events, exchange_rates, health, image_store, items, scans, subscriptions, valuation,
 };
 
 const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
@@ -77,7 +77,7 @@ async fn reject_unknown_route(request: HttpRequest) -> Result<HttpResponse, ApiE
     info(title = "Perfora API", description = "Amounts of money are decimal strings."),
     security(("session" = [])),
     // Types that occur in no request or response body of a handler.
-    components(schemas(ErrorResponse, events::Event, scans::ImageSize, collection::HistoryRange))
+    components(schemas(ErrorResponse, events::Event, image_store::ImageSize, collection::HistoryRange))
 )]
 struct ApiDocument;
 

@@ -6,6 +6,7 @@ pub mod exchange_rate_source;
 pub mod identifier;
 pub mod mailer;
 pub mod market_source;
+mod model_client;
 pub mod purchase_verifier;
 
 use std::sync::Arc;

@@ -4,6 +4,7 @@ use chrono::{Datelike, TimeDelta, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
+use super::normalize_country;
 use crate::{
     error::ApiError,
     validation::{validate_optional_text, validate_range, validate_text},
@@ -43,8 +44,9 @@ impl StampDetails {
 
     /// Checks details that a user typed, and returns them in their stored form.
     pub fn validate(&self) -> Result<Self, ApiError> {
+        let country = normalize_country(&self.country);
         Ok(Self {
-            country: validate_text("country", &self.country, 1..=Self::MAX_COUNTRY_LENGTH)?,
+            country: validate_text("country", &country, 1..=Self::MAX_COUNTRY_LENGTH)?,
             year: self
                 .year
                 .map(|year| validate_range("year", year, Self::get_year_range()))

@@ -1,9 +1,15 @@
-//! Pure types that describe a stamp, shared by scans, valuation and items.
+//! Pure types and functions that describe a stamp, shared by scans, valuation and items.
 
 mod candidate;
 mod condition;
 mod details;
+mod issuers;
+mod sanitizing;
+mod search_query;
 
 pub use candidate::Candidate;
 pub use condition::Condition;
 pub use details::StampDetails;
+pub use issuers::normalize_country;
+pub use sanitizing::sanitize_candidates;
+pub use search_query::build_search_query;

@@ -1,6 +1,10 @@
 //! Sign in with Apple.
 
+mod client;
+mod signing_keys;
+
 use async_trait::async_trait;
+pub use client::AppleClient;
 
 use super::ProviderError;
 

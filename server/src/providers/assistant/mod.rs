@@ -1,8 +1,11 @@
 //! Answers to stamp-collecting questions.
 
+mod client;
+
 use std::time::Duration;
 
 use async_trait::async_trait;
+pub use client::ModelAssistant;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 

@@ -1,9 +1,17 @@
 //! Identification of a stamp from its photo.
 
+mod client;
+mod reply;
+
+use std::time::Duration;
+
 use async_trait::async_trait;
+pub use client::ModelIdentifier;
 
 use super::ProviderError;
 use crate::stamps::Candidate;
+
+pub const IDENTIFICATION_TIMEOUT: Duration = Duration::from_secs(15);
 
 #[derive(Clone, Debug, PartialEq)]
 pub enum IdentifierOutcome {

@@ -1,6 +1,9 @@
 //! Outgoing mail.
 
+mod client;
+
 use async_trait::async_trait;
+pub use client::SmtpMailer;
 use lettre::Address;
 
 use super::ProviderError;
