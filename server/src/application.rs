@@ -10,7 +10,7 @@ use anyhow::Context;
 use secrecy::ExposeSecret;
 
 use crate::{
-    config::Config, database, events::EventBus, image_store::ImageStore, logging,
+    auth, config::Config, database, events::EventBus, image_store::ImageStore, logging,
     providers::Providers, state::AppState, valuation::SearchLocks,
 };
 
@@ -68,6 +68,7 @@ impl Application {
         let server = HttpServer::new(move || {
             App::new()
                 .app_data(state.clone())
+                .wrap(middleware::from_fn(auth::authenticate_request))
                 .wrap(middleware::Compress::default())
                 .wrap(middleware::from_fn(logging::log_request))
                 .configure(configure_routes.clone())

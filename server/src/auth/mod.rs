@@ -5,12 +5,14 @@ mod client_address;
 mod handlers;
 mod magic_code;
 mod magic_link;
+mod middleware;
 mod models;
 mod session;
 
 pub use magic_code::parse_email;
+pub use middleware::authenticate_request;
 pub use models::SessionResponse;
-pub use session::{SESSION_LIFETIME, Session, authenticate_token, get_state, start_session};
+pub use session::{SESSION_LIFETIME, Session, authenticate_token, start_session};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

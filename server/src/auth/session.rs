@@ -1,11 +1,9 @@
 //! A session token is a JWT that names a session row, so deleting the row revokes it.
 
-use actix_web::{FromRequest, HttpRequest, dev::Payload, http::header, web::Data};
 use anyhow::Context;
 use chrono::{DateTime, TimeDelta, Utc};
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
-use futures_util::future::LocalBoxFuture;
 use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use secrecy::ExposeSecret;
 use serde::{Deserialize, Serialize};
@@ -101,40 +99,4 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> Result<Session
         id: session_id,
         user,
     })
-}
-
-pub fn get_state(request: &HttpRequest) -> &Data<AppState> {
-    request
-        .app_data()
-        .expect("Application::serve registers AppState")
-}
-
-fn get_bearer_token(request: &HttpRequest) -> Option<&str> {
-    let header_value = request
-        .headers()
-        .get(header::AUTHORIZATION)?
-        .to_str()
-        .ok()?;
-    let (scheme, token) = header_value.split_once(' ')?;
-    scheme
-        .eq_ignore_ascii_case("Bearer")
-        .then_some(token.trim())
-}
-
-impl FromRequest for Session {
-    type Error = ApiError;
-    type Future = LocalBoxFuture<'static, Result<Self, ApiError>>;
-
-    fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        let request = request.clone();
-        Box::pin(async move {
-            let token = get_bearer_token(&request).ok_or_else(|| {
-                ApiError::new(
-                    ErrorCode::Unauthorized,
-                    "Authorization header with a Bearer token is missing",
-                )
-            })?;
-            authenticate_token(get_state(&request), token).await
-        })
-    }
 }

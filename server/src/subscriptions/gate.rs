@@ -1,11 +1,12 @@
-use actix_web::{FromRequest, HttpRequest, dev::Payload};
+use actix_web::{FromRequest, HttpRequest, dev::Payload, web::Data};
 use futures_util::future::LocalBoxFuture;
 
 use super::queries::find_subscription;
 use crate::{
-    auth::{Session, get_state},
+    auth::Session,
     error::{ApiError, ErrorCode},
     providers::purchase_verifier::SubscriptionStatus,
+    state::AppState,
     users::User,
 };
 
@@ -22,7 +23,8 @@ impl FromRequest for ActiveSubscriber {
         let request = request.clone();
         Box::pin(async move {
             let Session { user, .. } = Session::extract(&request).await?;
-            let mut connection = get_state(&request).pool.get().await?;
+            let state: &Data<AppState> = request.app_data().expect("AppState is registered");
+            let mut connection = state.pool.get().await?;
             let subscription = find_subscription(&mut connection, user.id).await?;
             match subscription.map(|subscription| subscription.status) {
                 Some(SubscriptionStatus::Active | SubscriptionStatus::Trialing) => {

@@ -6,4 +6,9 @@ pub mod fakes;
 #[path = "../support/mod.rs"]
 pub mod support;
 
+mod account;
+mod auth;
+mod chat;
 mod contract;
+mod events;
+mod subscriptions;

@@ -1,6 +1,7 @@
 //! Harness for tests that call the HTTP API of a running application.
 
 mod app;
+mod chat;
 mod client;
 mod postgres_server;
 

@@ -1,0 +1,3 @@
+pub mod apple;
+mod magic_code;
+mod session;
