@@ -1,0 +1,130 @@
+import {
+  centerRectangle,
+  clamp,
+  getCenter,
+  rotateRectangle,
+  rotateSize,
+  scaleSize,
+  type Point,
+  type Rectangle,
+  type Rotation,
+  type Size,
+} from '@/lib/geometry';
+
+export const MAX_PHOTO_EDGE = 1600;
+
+export interface Crop {
+  /** In whole pixels of the original photo, before `rotation` is applied. */
+  region: Rectangle;
+  rotation: Rotation;
+}
+
+export type Corner = 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight';
+
+/** A corner resizes the crop; `area` moves it. */
+export type CropHandle = Corner | 'area';
+
+/** The direction in which each corner points away from the centre. */
+export const CORNER_DIRECTIONS: Record<Corner, Point> = {
+  topLeft: { x: -1, y: -1 },
+  topRight: { x: 1, y: -1 },
+  bottomLeft: { x: -1, y: 1 },
+  bottomRight: { x: 1, y: 1 },
+};
+
+const NEXT_ROTATIONS: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 270: 0 };
+const INVERSE_ROTATIONS: Record<Rotation, Rotation> = { 0: 0, 90: 270, 180: 180, 270: 90 };
+
+export function createFullCrop({ width, height }: Size): Crop {
+  return { region: { x: 0, y: 0, width, height }, rotation: 0 };
+}
+
+/** Maps the framing guide onto a camera photo. See `calculateViewfinderLayout` for `guideRatio`. */
+export function createGuideCrop(photoSize: Size, guideRatio: number): Crop {
+  const side = Math.round(Math.min(photoSize.width, photoSize.height) * guideRatio);
+  const region = centerRectangle({ width: side, height: side }, getCenter(photoSize));
+  return { region: { ...region, x: Math.floor(region.x), y: Math.floor(region.y) }, rotation: 0 };
+}
+
+export function rotateCrop(crop: Crop): Crop {
+  return { ...crop, rotation: NEXT_ROTATIONS[crop.rotation] };
+}
+
+/** Limits the long edge to `MAX_PHOTO_EDGE`; never enlarges. */
+export function calculateOutputSize(size: Size): Size {
+  const scale = Math.min(1, MAX_PHOTO_EDGE / Math.max(size.width, size.height));
+  const { width, height } = scaleSize(size, scale);
+  return { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
+}
+
+export interface CropLayout {
+  /** Points per pixel of the original photo. */
+  scale: number;
+  /** Bounds of the photo view before it is rotated about its centre. */
+  photo: Rectangle;
+  selection: Rectangle;
+}
+
+/** Fits the rotated photo into the editor, leaving `padding` on each side for the handles. */
+export function calculateCropLayout(
+  crop: Crop,
+  photoSize: Size,
+  editorSize: Size,
+  padding: number,
+): CropLayout {
+  const rotatedSize = rotateSize(photoSize, crop.rotation);
+  const scale = Math.min(
+    (editorSize.width - 2 * padding) / rotatedSize.width,
+    (editorSize.height - 2 * padding) / rotatedSize.height,
+  );
+  const center = getCenter(editorSize);
+  const origin = centerRectangle(scaleSize(rotatedSize, scale), center);
+  const region = rotateRectangle(crop.region, photoSize, crop.rotation);
+  return {
+    scale,
+    photo: centerRectangle(scaleSize(photoSize, scale), center),
+    selection: {
+      x: origin.x + region.x * scale,
+      y: origin.y + region.y * scale,
+      ...scaleSize(region, scale),
+    },
+  };
+}
+
+/** The smallest selection, in points, at which the corner handles remain separately draggable. */
+export const MIN_SELECTION_SIDE = 44;
+
+export interface CropDrag {
+  handle: CropHandle;
+  /** In points, along the screen's axes. */
+  offset: Point;
+}
+
+/** Applies `drag` to a photo displayed at `scale`. The result stays inside the photo. */
+export function dragCrop(crop: Crop, photoSize: Size, drag: CropDrag, scale: number): Crop {
+  const bounds = rotateSize(photoSize, crop.rotation);
+  const region = rotateRectangle(crop.region, photoSize, crop.rotation);
+  const direction = drag.handle === 'area' ? { x: 0, y: 0 } : CORNER_DIRECTIONS[drag.handle];
+
+  function dragAxis(axis: keyof Point, dimension: keyof Size): [start: number, length: number] {
+    const start = region[axis];
+    const length = region[dimension];
+    const offset = Math.round(drag.offset[axis] / scale);
+    const minLength = Math.min(length, Math.ceil(MIN_SELECTION_SIDE / scale));
+    if (direction[axis] < 0) {
+      const newLength = clamp(length - offset, minLength, start + length);
+      return [start + length - newLength, newLength];
+    }
+    if (direction[axis] > 0) {
+      return [start, clamp(length + offset, minLength, bounds[dimension] - start)];
+    }
+    return [clamp(start + offset, 0, bounds[dimension] - length), length];
+  }
+
+  const [x, width] = dragAxis('x', 'width');
+  const [y, height] = dragAxis('y', 'height');
+  return {
+    ...crop,
+    region: rotateRectangle({ x, y, width, height }, bounds, INVERSE_ROTATIONS[crop.rotation]),
+  };
+}
