@@ -1,0 +1,44 @@
+import type { FileStore } from '@/services/file-store';
+
+/** The original keeps its own format, which decoders detect from the content. */
+const EXTENSIONS = { cropped: 'jpg', original: 'original' };
+
+export type ScanPhotoVariant = keyof typeof EXTENSIONS;
+
+/** The photo files of unsaved scans, named by scan id. */
+export class ScanPhotoStore {
+  constructor(
+    private readonly fileStore: FileStore,
+    private readonly directory: string,
+  ) {}
+
+  savePhoto(scanId: string, variant: ScanPhotoVariant, sourceUri: string): Promise<void> {
+    return this.fileStore.copyFile(sourceUri, this.buildPath(scanId, variant));
+  }
+
+  async resolveUri(scanId: string, variant: ScanPhotoVariant): Promise<string> {
+    const uri = await this.fileStore.resolveUri(this.buildPath(scanId, variant));
+    if (uri === null) {
+      throw new Error(`scan ${scanId} has no ${variant} photo on this device`);
+    }
+    return uri;
+  }
+
+  /** Never rejects: `deletePhotosExcept` removes the file once the scan is gone. */
+  async deletePhoto(scanId: string, variant: ScanPhotoVariant): Promise<void> {
+    await this.fileStore.deleteFile(this.buildPath(scanId, variant)).catch(() => undefined);
+  }
+
+  async deletePhotosExcept(scanIds: string[]): Promise<void> {
+    const retainedIds = new Set(scanIds);
+    for (const fileName of await this.fileStore.listFiles(this.directory)) {
+      if (!retainedIds.has(fileName.replace(/\..*/, ''))) {
+        await this.fileStore.deleteFile(`${this.directory}/${fileName}`);
+      }
+    }
+  }
+
+  private buildPath(scanId: string, variant: ScanPhotoVariant): string {
+    return `${this.directory}/${scanId}.${EXTENSIONS[variant]}`;
+  }
+}
