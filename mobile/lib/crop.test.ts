@@ -41,7 +41,10 @@ describe('createGuideCrop', () => {
 
 describe('calculateOutputSize', () => {
   it('reduces a 48-megapixel photo to a long edge of 1600 px', () => {
-    expect(calculateOutputSize({ width: 6048, height: 8064 })).toEqual({ width: 1200, height: 1600 });
+    expect(calculateOutputSize({ width: 6048, height: 8064 })).toEqual({
+      width: 1200,
+      height: 1600,
+    });
   });
 
   it('never enlarges', () => {

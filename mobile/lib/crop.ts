@@ -1,3 +1,4 @@
+import { sizes } from '@/constants/theme';
 import {
   centerRectangle,
   clamp,
@@ -19,13 +20,13 @@ export interface Crop {
   rotation: Rotation;
 }
 
-export type Corner = 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight';
+/** `area` moves the crop and a corner resizes it. Later handles are drawn over earlier ones. */
+export const CROP_HANDLES = ['area', 'topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 
-/** A corner resizes the crop; `area` moves it. */
-export type CropHandle = Corner | 'area';
+export type CropHandle = (typeof CROP_HANDLES)[number];
 
 /** The direction in which each corner points away from the centre. */
-export const CORNER_DIRECTIONS: Record<Corner, Point> = {
+export const CORNER_DIRECTIONS: Record<Exclude<CropHandle, 'area'>, Point> = {
   topLeft: { x: -1, y: -1 },
   topRight: { x: 1, y: -1 },
   bottomLeft: { x: -1, y: 1 },
@@ -92,7 +93,32 @@ export function calculateCropLayout(
 }
 
 /** The smallest selection, in points, at which the corner handles remain separately draggable. */
-export const MIN_SELECTION_SIDE = 44;
+export const MIN_SELECTION_SIDE = sizes.touchTarget;
+
+export function calculateHandleBounds(handle: CropHandle, selection: Rectangle): Rectangle {
+  if (handle === 'area') return selection;
+  const direction = CORNER_DIRECTIONS[handle];
+  return centerRectangle(
+    { width: sizes.touchTarget, height: sizes.touchTarget },
+    {
+      x: selection.x + (direction.x > 0 ? selection.width : 0),
+      y: selection.y + (direction.y > 0 ? selection.height : 0),
+    },
+  );
+}
+
+/** The crop's size and position on the rotated photo, for screen readers. */
+export function describeCrop(crop: Crop, photoSize: Size): string {
+  const { width, height } = rotateSize(photoSize, crop.rotation);
+  const region = rotateRectangle(crop.region, photoSize, crop.rotation);
+  const formatShare = (ratio: number): string => `${Math.round(ratio * 100)}%`;
+  return [
+    `${formatShare(region.width / width)} wide`,
+    `${formatShare(region.height / height)} high`,
+    `${formatShare(region.x / width)} from the left`,
+    `${formatShare(region.y / height)} from the top`,
+  ].join(', ');
+}
 
 export interface CropDrag {
   handle: CropHandle;

@@ -30,7 +30,9 @@ function toScanFailure(error: unknown): ScanFailure {
 
 /** Takes the scans of a `ScanStore` from photo to identification, and syncs them with the server. */
 export class ScanQueue {
-  private readonly limiter = new ConcurrencyLimiter(MAX_CONCURRENT_IDENTIFICATIONS);
+  /** Decodes one photo at a time, to bound memory. */
+  private readonly photoLimiter = new ConcurrencyLimiter(1);
+  private readonly jobLimiter = new ConcurrencyLimiter(MAX_CONCURRENT_IDENTIFICATIONS);
   private readonly jobControllers = new Map<string, AbortController>();
 
   constructor(
@@ -45,7 +47,7 @@ export class ScanQueue {
 
   /** Stores the photo at `uri` as a draft, and returns its scan id. */
   readonly addPhoto = (uri: string, selectCrop: CropSelector = createFullCrop): Promise<string> =>
-    this.store.addDraft(uri, selectCrop);
+    this.photoLimiter.runTask(() => this.store.addDraft(uri, selectCrop));
 
   /** Stores the photo at `uri` as a draft, and shows it on the Scan tab. */
   readonly reviewPhoto = async (uri: string, selectCrop?: CropSelector): Promise<void> => {
@@ -56,12 +58,16 @@ export class ScanQueue {
     this.store.setState({ reviewedScanId: scanId });
   };
 
-  /** Replaces `scan` with a new one, because the server keeps the first photo of a scan id. */
-  readonly recropScan = async (scan: ScanRecord, crop: Crop): Promise<void> => {
-    const originalUri = await this.store.photos.resolveUri(scan.id, 'original');
-    this.setReviewedScan(await this.store.addDraft(originalUri, () => crop, scan.createdAt));
-    this.discardScan(scan.id);
-  };
+  /** Replaces the scan with a new one, because the server keeps the first photo of a scan id. */
+  readonly recropScan = (scanId: string, crop: Crop): Promise<void> =>
+    this.photoLimiter.runTask(async () => {
+      const record = this.store.getRecord(scanId);
+      if (record && canIdentify(record)) {
+        const originalUri = await this.store.photos.resolveUri(scanId, 'original');
+        this.setReviewedScan(await this.store.addDraft(originalUri, () => crop, record.createdAt));
+        this.discardScan(scanId);
+      }
+    });
 
   /** Identifies the drafts and failed scans among `scanIds`. Failures are stored on the scans. */
   readonly identifyScans = async (scanIds: string[]): Promise<IdentificationOutcome> => {
@@ -74,7 +80,9 @@ export class ScanQueue {
 
     const outcomes = await Promise.all(
       records.map((record) =>
-        this.runJob(record.id, (signal) => this.limiter.runTask(() => this.submitScan(record, signal))),
+        this.runJob(record.id, (signal) =>
+          this.jobLimiter.runTask(() => this.submitScan(record, signal)),
+        ),
       ),
     );
     return outcomes.includes('access_denied') ? 'access_denied' : 'finished';

@@ -1,5 +1,11 @@
 import { ApiError, hasErrorCode } from '@/services/api/api-error';
-import { createScan, getScan, retryScan, type Scan, type ScanUpload } from '@/services/api/generated';
+import {
+  createScan,
+  getScan,
+  retryScan,
+  type Scan,
+  type ScanUpload,
+} from '@/services/api/generated';
 
 export const POLL_INTERVAL_MS = 1_000;
 /** The server ends an identification within 20 s of the upload, even after a crash. */
