@@ -16,13 +16,16 @@ const REPLACEMENTS: Record<string, string> = {
 
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 const QUOTES = /['"`´‘’‚“”„«»ʻʼ]/g;
+/** Prefixed with a tilde, which sorts after letters; 2½ would otherwise decompose to 21/2. */
+const FRACTIONS = /[¼-¾⅐-⅞]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const TERM_SEPARATORS = /[\s,.;:#()·–—-]+/;
+const TERM_SEPARATORS = /[\s,.;:#()~·–—-]+/;
 
 /** Removes the differences that search ignores: case, accents, ligatures and quotes. */
 export function normalizeSearchText(text: string): string {
   return text
     .replace(QUOTES, '')
+    .replace(FRACTIONS, '~$&')
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_MARKS, '')

@@ -9,7 +9,7 @@ interface LiveUpdatesOptions {
 
 /**
  * Listens to the server's change events, reconnecting with backoff, until the returned function is
- * called. Events are not replayed, so each new connection reports both kinds of change.
+ * called.
  */
 export function connectLiveUpdates(options: LiveUpdatesOptions): () => void {
   const { apiUrl, token, onItemsChanged, onAccountChanged } = options;
@@ -20,7 +20,7 @@ export function connectLiveUpdates(options: LiveUpdatesOptions): () => void {
     socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
     socket.onopen = () => {
       socket.send(token);
-      onItemsChanged();
+      // Missed events are not replayed; the server answers the token with `items_changed` only.
       onAccountChanged();
     };
     socket.onmessage = ({ data }) => {

@@ -17,11 +17,10 @@ export class PersistentMap<T extends { id: string }> {
   ) {}
 
   /** Reads the stored entries. The next `flush` removes the invalid ones. */
-  async load(): Promise<{ invalidCount: number }> {
+  async load(): Promise<void> {
     const { values, invalidKeys } = await this.storage.readAll(this.keyPrefix, this.schema);
     values.forEach((value) => this.values.set(value.id, value));
     invalidKeys.forEach((key) => this.dirtyIds.add(key.slice(this.keyPrefix.length)));
-    return { invalidCount: invalidKeys.length };
   }
 
   get(id: string): T | undefined {

@@ -1,13 +1,12 @@
+import type { ImageSize } from '@/services/api/generated';
 import type { FileStore } from '@/services/file-store';
 import { RetryTimer } from '@/services/retry-timer';
 
 const MAX_CONCURRENT_DOWNLOADS = 3;
 
-export type PhotoSize = 'thumbnail' | 'full';
-
 export interface Photo {
   imageKey: string;
-  size: PhotoSize;
+  size: ImageSize;
 }
 
 interface PhotoStoreOptions {

@@ -1,6 +1,10 @@
 let isConnected = true;
 const listeners = new Set<(state: { isConnected: boolean }) => void>();
 
+export function getIsConnected() {
+  return isConnected;
+}
+
 export function setIsConnected(value: boolean) {
   isConnected = value;
   listeners.forEach((listener) => listener({ isConnected }));

@@ -5,6 +5,7 @@ import { ConsentSheet } from '@/components/app/consent-sheet';
 import { QueryProvider } from '@/components/app/query-provider';
 import { SheetProvider } from '@/components/ui/sheet';
 import { AccessGateProvider } from '@/contexts/access-gate-context';
+import { CollectionProvider } from '@/contexts/collection-context';
 import { useSession } from '@/contexts/session-context';
 
 export default function SignedInLayout(): ReactElement | null {
@@ -17,14 +18,16 @@ export default function SignedInLayout(): ReactElement | null {
   return (
     <QueryProvider key={session.account.id}>
       <AccessGateProvider>
-        <SheetProvider>
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="index" />
-            <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
-            <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-          </Stack>
-          <ConsentSheet />
-        </SheetProvider>
+        <CollectionProvider>
+          <SheetProvider>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="index" />
+              <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
+              <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+            </Stack>
+            <ConsentSheet />
+          </SheetProvider>
+        </CollectionProvider>
       </AccessGateProvider>
     </QueryProvider>
   );

@@ -1,0 +1,86 @@
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SortChip } from '@/components/collection/sort-chip';
+import { Chip } from '@/components/ui/chip';
+import { SearchField } from '@/components/ui/search-field';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { useCollectionState } from '@/contexts/collection-context';
+import type { CollectionListState } from '@/hooks/use-collection-list';
+import { calculateTotal } from '@/lib/collection-value';
+import { formatMoney } from '@/lib/money';
+import { formatCount, joinDetails } from '@/lib/stamp-text';
+
+interface ListControlsProps {
+  list: CollectionListState;
+}
+
+function Subtotal({ list: { matchingItems, country } }: ListControlsProps): ReactElement {
+  const currency = useCollectionState((state) => state.currency);
+  const { value, itemCount, pricedCount } = useMemo(
+    () => calculateTotal(matchingItems),
+    [matchingItems],
+  );
+
+  return (
+    <View accessible aria-live="polite" testID="collection-subtotal" style={styles.subtotal}>
+      <Text variant="caption" style={styles.subtotalLabel}>
+        {joinDetails([
+          country,
+          formatCount(itemCount, 'stamp'),
+          pricedCount < itemCount && `${itemCount - pricedCount} unpriced`,
+        ])}
+      </Text>
+      {value !== null && <Text variant="rowTitle">{formatMoney(value, currency)}</Text>}
+    </View>
+  );
+}
+
+/** Search, sort order and country filter, with the subtotal of the matching items. */
+export function ListControls({ list }: ListControlsProps): ReactElement {
+  const isFiltered = list.query !== '' || list.country !== null;
+
+  return (
+    <View style={styles.controls}>
+      <SearchField label="Search your stamps" value={list.query} onChangeText={list.setQuery} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipScroller}
+        contentContainerStyle={styles.chips}
+      >
+        <SortChip value={list.sortOrder} onChange={list.setSortOrder} />
+        <Chip
+          label="All"
+          isSelected={list.country === null}
+          onPress={() => list.setCountry(null)}
+        />
+        {list.countries.map((country) => (
+          <Chip
+            key={country}
+            label={country}
+            isSelected={country === list.country}
+            onPress={() => list.setCountry(country === list.country ? null : country)}
+          />
+        ))}
+      </ScrollView>
+      {isFiltered && list.matchingItems.length > 0 && <Subtotal list={list} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.xs },
+  chipScroller: { marginHorizontal: -spacing.gutter },
+  chips: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  subtotal: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.xxs,
+    paddingRight: spacing.sm,
+  },
+  subtotalLabel: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { useCollectionState } from '@/contexts/collection-context';
+import { useIsOnline } from '@/contexts/connectivity-context';
+import { useSyncRetry } from '@/hooks/use-sync-retry';
+
+/** Reports a sync that failed although the device is online. */
+export function SyncErrorBanner(): ReactElement | null {
+  const isOnline = useIsOnline();
+  const hasSyncError = useCollectionState((state) => state.syncError !== null);
+  const retryAction = useSyncRetry();
+  if (!isOnline || !hasSyncError) {
+    return null;
+  }
+
+  return (
+    <Banner
+      tone="warning"
+      message="Your collection couldn’t sync"
+      detail="This is the copy on your phone. Your changes are kept, and Perfora will keep trying."
+      action={retryAction}
+    />
+  );
+}

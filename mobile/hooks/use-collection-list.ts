@@ -1,0 +1,53 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { useCollectionItems } from '@/contexts/collection-context';
+import {
+  buildSortedEntries,
+  filterEntries,
+  listCountries,
+  type SortOrder,
+} from '@/lib/collection-list';
+import type { Item } from '@/services/api/generated';
+
+export interface CollectionListState {
+  /** The items that match `query` and `country`, in `sortOrder`. */
+  matchingItems: Item[];
+  countries: string[];
+  query: string;
+  country: string | null;
+  sortOrder: SortOrder;
+  setQuery: (query: string) => void;
+  setCountry: (country: string | null) => void;
+  setSortOrder: (sortOrder: SortOrder) => void;
+}
+
+export function useCollectionList(): CollectionListState {
+  const items = useCollectionItems();
+  const [query, setQuery] = useState('');
+  const [country, setCountry] = useState<string | null>(null);
+  const [sortOrder, setSortOrder] = useState<SortOrder>('value');
+  const deferredQuery = useDeferredValue(query);
+
+  const countries = useMemo(() => listCountries(items), [items]);
+  // The selected country's last item can be deleted or edited, which removes its chip.
+  if (country !== null && !countries.includes(country)) {
+    setCountry(null);
+  }
+
+  const entries = useMemo(() => buildSortedEntries(items, sortOrder), [items, sortOrder]);
+  const matchingItems = useMemo(
+    () => filterEntries(entries, { query: deferredQuery, country }),
+    [entries, deferredQuery, country],
+  );
+
+  return {
+    matchingItems,
+    countries,
+    query,
+    country,
+    sortOrder,
+    setQuery,
+    setCountry,
+    setSortOrder,
+  };
+}

@@ -1,0 +1,92 @@
+import { getItemValue } from '@/lib/collection-value';
+import { createSearchMatcher, normalizeSearchText } from '@/lib/search-text';
+import type { Item } from '@/services/api/generated';
+
+export type SortOrder = 'value' | 'dateAdded' | 'name';
+
+/** An item with the keys that search and sorting compare. */
+export interface ListEntry {
+  item: Item;
+  searchText: string;
+  nameKey: string;
+  valueKey: number;
+  createdAt: number;
+}
+
+export interface ListFilter {
+  query: string;
+  /** Null selects every country. */
+  country: string | null;
+}
+
+const UNPRICED_VALUE_KEY = -1;
+const NUMBER_KEY_LENGTH = 12;
+
+// Items are immutable, so an edit recomputes the keys of one item only.
+const entriesByItem = new WeakMap<Item, ListEntry>();
+
+/** Pads numbers so that 2c precedes 10c. Intl.Collator costs a native call per comparison. */
+function buildNameKey(title: string): string {
+  return normalizeSearchText(title).replace(/\d+/g, (digits) =>
+    digits.padStart(NUMBER_KEY_LENGTH, '0'),
+  );
+}
+
+function getListEntry(item: Item): ListEntry {
+  const { title, country, year, denomination, catalogue_hint: catalogueHint, notes } = item;
+  const entry = entriesByItem.get(item) ?? {
+    item,
+    searchText: normalizeSearchText(
+      [title, country, year, denomination, catalogueHint, notes].join(' '),
+    ),
+    nameKey: buildNameKey(title),
+    valueKey: getItemValue(item) ?? UNPRICED_VALUE_KEY,
+    createdAt: Date.parse(item.created_at),
+  };
+  entriesByItem.set(item, entry);
+  return entry;
+}
+
+function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+function compareNewestFirst(first: ListEntry, second: ListEntry): number {
+  return second.createdAt - first.createdAt || compareText(first.item.id, second.item.id);
+}
+
+const COMPARATORS: Record<SortOrder, (first: ListEntry, second: ListEntry) => number> = {
+  value: (first, second) => second.valueKey - first.valueKey || compareNewestFirst(first, second),
+  dateAdded: compareNewestFirst,
+  name: (first, second) =>
+    compareText(first.nameKey, second.nameKey) || compareNewestFirst(first, second),
+};
+
+/** Sorts by highest value (unpriced last), newest, or title. */
+export function buildSortedEntries(items: readonly Item[], sortOrder: SortOrder): ListEntry[] {
+  return items.map(getListEntry).sort(COMPARATORS[sortOrder]);
+}
+
+/** Returns the items of the matching entries, in the order of `entries`. */
+export function filterEntries(entries: readonly ListEntry[], filter: ListFilter): Item[] {
+  const { query, country } = filter;
+  const matchesQuery = createSearchMatcher(query);
+  return entries
+    .filter(({ item }) => country === null || item.country === country)
+    .filter(({ searchText }) => matchesQuery(searchText))
+    .map(({ item }) => item);
+}
+
+/** Returns the distinct countries by descending item count, then alphabetically. */
+export function listCountries(items: readonly Item[]): string[] {
+  const itemCounts = new Map<string, number>();
+  for (const { country } of items) {
+    itemCounts.set(country, (itemCounts.get(country) ?? 0) + 1);
+  }
+  return [...itemCounts]
+    .sort(
+      ([firstCountry, firstCount], [secondCountry, secondCount]) =>
+        secondCount - firstCount || compareText(firstCountry, secondCountry),
+    )
+    .map(([country]) => country);
+}

@@ -1,0 +1,24 @@
+import type { CollectionRefreshResult } from '@/services/api/generated';
+
+/** `20 updated, 35 to go`, followed by the reason for any item that was not updated. */
+export function describeRefreshResult(result: CollectionRefreshResult): string {
+  const updatedCount = result.updated_count;
+  const unlistedCount = result.too_few_listings_count;
+  const unavailableCount = result.market_unavailable_count;
+  const remainingCount = result.remaining_count;
+
+  if (updatedCount + unlistedCount + unavailableCount === 0) {
+    return remainingCount === 0 ? 'All values are up to date' : 'A refresh is already under way';
+  }
+  if (updatedCount === 0 && unavailableCount > 0) {
+    return 'eBay isn’t answering right now. Your values are unchanged.';
+  }
+  return [
+    `${updatedCount} updated`,
+    remainingCount > 0 && `${remainingCount.toLocaleString()} to go`,
+    unlistedCount > 0 && `${unlistedCount} with too few listings`,
+    unavailableCount > 0 && `no answer from eBay for ${unavailableCount}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
