@@ -11,6 +11,8 @@ export interface CollectionActions {
   /** Fields that equal the displayed item's are ignored. */
   editItem: (itemId: string, changes: ItemChanges) => void;
   deleteItem: (itemId: string) => void;
+  /** Edits an item that another device deleted, which restores it. */
+  restoreItem: (item: Item, changes: ItemChanges) => void;
   reapplyEdit: (edit: FailedEdit) => void;
   discardEdit: (edit: FailedEdit) => void;
   retryStorageWrite: () => Promise<void>;
@@ -33,6 +35,10 @@ export function createCollectionActions(
     },
     editItem,
     deleteItem: (itemId) => editItem(itemId, { deleted: true }),
+    restoreItem: (item, changes) => {
+      store.restoreItem(item, changes);
+      void sync();
+    },
     reapplyEdit: (edit) => {
       store.reapplyEdit(edit);
       void sync();

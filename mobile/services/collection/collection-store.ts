@@ -112,6 +112,12 @@ export class CollectionStore {
     }
   }
 
+  /** Queues an edit of an item that has left the cache. The item returns with the response. */
+  restoreItem(item: Item, changes: ItemChanges): void {
+    this.queue.enqueue(item, { ...changes, deleted: false }, this.getNow());
+    this.commit();
+  }
+
   reapplyEdit(edit: FailedEdit): void {
     this.queue.requeue(edit, this.cache.get(edit.itemId), this.getNow());
     this.commit();

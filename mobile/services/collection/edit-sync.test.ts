@@ -104,6 +104,16 @@ it('keeps an edit queued that is made while another is in flight', async () => {
   expect(device.getState().pendingEdits).toMatchObject([{ changes: { notes: 'Second' } }]);
 });
 
+it('restores an item that another device deleted while it was being edited', async () => {
+  server.updateItem(item.id, { deleted: true, updated_at: new Date(Date.now() - 1).toISOString() });
+  await device.sync();
+
+  device.store.restoreItem(item, { notes: 'Hinged' });
+  await device.sync();
+
+  expect(device.getItem(item.id).notes).toBe('Hinged');
+});
+
 it.each([401, 408, 429, 500, 503])('keeps an edit pending after a %d', async (status) => {
   device.api.updateItem.mockRejectedValueOnce(new ApiError('any_code', status));
   device.store.editItem(item.id, { notes: 'Hinged' });
