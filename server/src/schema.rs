@@ -66,6 +66,7 @@ diesel::table! {
         is_value_outdated -> Bool,
         last_priced_at -> Nullable<Timestamptz>,
         last_attempted_at -> Nullable<Timestamptz>,
+        too_few_listings_at -> Nullable<Timestamptz>,
         price_baseline_at -> Nullable<Timestamptz>,
         claimed_at -> Nullable<Timestamptz>,
         sync_version -> Int8,

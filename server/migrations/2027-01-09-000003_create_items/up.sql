@@ -24,7 +24,11 @@ CREATE TABLE collection_items (
     is_value_outdated BOOLEAN NOT NULL DEFAULT false,
     last_priced_at TIMESTAMPTZ,
     last_attempted_at TIMESTAMPTZ,
+    -- Time of the latest refresh that found too few listings.
+    too_few_listings_at TIMESTAMPTZ,
+    -- Time of the latest estimate without a price_change.
     price_baseline_at TIMESTAMPTZ,
+    -- Start of the refresh that is pricing the item.
     claimed_at TIMESTAMPTZ,
     sync_version BIGINT NOT NULL,
     created_at TIMESTAMPTZ NOT NULL DEFAULT now(),
@@ -37,6 +41,7 @@ CREATE TABLE collection_items (
 CREATE INDEX collection_items_sync_index ON collection_items (user_id, sync_version, id);
 CREATE INDEX collection_items_deleted_at_index ON collection_items (deleted_at) WHERE deleted_at IS NOT NULL;
 
+-- Replaces a purged item, so that a device that was offline still receives the delete.
 CREATE TABLE item_tombstones (
     id UUID PRIMARY KEY,
     user_id UUID NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -45,6 +50,7 @@ CREATE TABLE item_tombstones (
 
 CREATE INDEX item_tombstones_sync_index ON item_tombstones (user_id, sync_version, id);
 
+-- One row per refresh that has any price_change. It outlives the purge of its items.
 CREATE TABLE refreshes (
     id UUID PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id UUID NOT NULL REFERENCES users ON DELETE CASCADE,

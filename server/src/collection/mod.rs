@@ -1,7 +1,16 @@
 //! The collection's total, its refreshes and its history.
 
+mod claims;
 mod handlers;
+mod history;
+mod largest_changes;
 mod models;
+mod percent;
+mod refresh;
+mod repricing;
+mod snapshots;
+mod summary;
+mod total;
 
 pub use models::*;
 use utoipa_actix_web::service_config::ServiceConfig;

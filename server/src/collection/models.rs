@@ -1,4 +1,4 @@
-use chrono::{DateTime, NaiveDate, Utc};
+use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
@@ -61,6 +61,16 @@ pub enum HistoryRange {
     #[default]
     #[serde(rename = "all")]
     All,
+}
+
+impl HistoryRange {
+    pub fn get_start(self, now: DateTime<Utc>) -> DateTime<Utc> {
+        match self {
+            Self::ThirtyDays => now - TimeDelta::days(30),
+            Self::OneYear => now - TimeDelta::days(365),
+            Self::All => DateTime::UNIX_EPOCH,
+        }
+    }
 }
 
 #[derive(Deserialize, IntoParams)]

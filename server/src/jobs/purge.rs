@@ -6,6 +6,7 @@ use crate::{
     account,
     auth::SESSION_LIFETIME,
     database::Connection,
+    items,
     schema::{apple_nonces, chat_threads, magic_codes, sessions, usage_counters},
     state::AppState,
     valuation,
@@ -18,6 +19,7 @@ const EMPTY_THREAD_RETENTION: TimeDelta = TimeDelta::days(1);
 /// Removes everything whose retention period has ended at `now`.
 pub async fn purge_deleted_data(state: &AppState, now: DateTime<Utc>) -> anyhow::Result<()> {
     delete_expired_rows(&mut *state.pool.get().await?, now).await?;
+    items::purge_deleted_items(state, now).await?;
     account::purge_deleted_accounts(state, now).await?;
     Ok(())
 }

@@ -24,7 +24,7 @@ pub use estimates::{EstimateRow, bind_estimate, find_scan_estimate, insert_estim
 pub use listing_store::store_listings;
 pub use models::*;
 pub use pricing::{Pricing, PricingRequest, price_stamp};
-pub use search_cache::{SearchLocks, purge_expired_searches};
+pub use search_cache::{SEARCH_CACHE_LIFETIME, SearchLocks, purge_expired_searches};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

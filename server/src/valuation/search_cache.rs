@@ -14,7 +14,7 @@ use tokio::sync::{Mutex, OwnedMutexGuard};
 use crate::{database::Connection, providers::market_source::Listing, schema::market_searches};
 
 /// The longest that eBay's licence lets displayed listings lag.
-const CACHE_LIFETIME: TimeDelta = TimeDelta::hours(6);
+pub const SEARCH_CACHE_LIFETIME: TimeDelta = TimeDelta::hours(6);
 
 pub struct Search {
     pub listings: Vec<Listing>,
@@ -52,7 +52,7 @@ pub async fn find_cached_search(
 ) -> QueryResult<Option<Search>> {
     let row: Option<(Value, DateTime<Utc>)> = market_searches::table
         .find(normalized_query)
-        .filter(market_searches::fetched_at.gt(Utc::now() - CACHE_LIFETIME))
+        .filter(market_searches::fetched_at.gt(Utc::now() - SEARCH_CACHE_LIFETIME))
         .select((market_searches::listings, market_searches::fetched_at))
         .first(connection)
         .await
@@ -94,7 +94,7 @@ pub async fn purge_expired_searches(
     now: DateTime<Utc>,
 ) -> QueryResult<()> {
     let expired_searches =
-        market_searches::table.filter(market_searches::fetched_at.le(now - CACHE_LIFETIME));
+        market_searches::table.filter(market_searches::fetched_at.le(now - SEARCH_CACHE_LIFETIME));
     diesel::delete(expired_searches).execute(connection).await?;
     Ok(())
 }
