@@ -4,6 +4,8 @@ mod app;
 mod chat;
 mod client;
 mod postgres_server;
+mod scans;
 
 pub use app::*;
 pub use client::*;
+pub use scans::*;
