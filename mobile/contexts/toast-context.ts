@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import { useRequiredContext } from '@/hooks/use-required-context';
 
 export interface ToastOptions {
-  tone?: 'info' | 'success' | 'error';
+  tone?: 'info' | 'success' | 'warning' | 'error';
   action?: { label: string; onPress: () => void };
 }
 

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import { useGoBack } from '@/hooks/use-go-back';
+import { usePreviousScreenName } from '@/hooks/use-previous-screen-name';
 
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface BackHeaderProps {
-  /** The name of the previous screen. */
+  /** Defaults to the name of the previous screen in the stack. */
   label?: string;
   /** Replaces the default back navigation. */
   onBack?: () => void;
@@ -19,15 +20,17 @@ interface BackHeaderProps {
 /** The navigation bar of a pushed screen. The button's accessible name is "Back to <label>". */
 export function BackHeader({ label, onBack, trailing }: BackHeaderProps): ReactElement {
   const goBack = useGoBack();
+  const previousScreenName = usePreviousScreenName();
+  const destination = label ?? previousScreenName;
   return (
     <View style={styles.row}>
       <Touchable
-        accessibilityLabel={label ? `Back to ${label}` : 'Back'}
+        accessibilityLabel={destination ? `Back to ${destination}` : 'Back'}
         onPress={onBack ?? goBack}
         style={styles.backButton}
       >
         <Icon name="chevron-back" size={sizes.iconLarge} />
-        <Text color="textSecondary">{label ?? 'Back'}</Text>
+        <Text color="textSecondary">{destination ?? 'Back'}</Text>
       </Touchable>
       {trailing}
     </View>

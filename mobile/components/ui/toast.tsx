@@ -30,8 +30,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(() => {
     if (!toast) return;
-    const duration =
-      toast.action || toast.tone === 'error' ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const needsAttention = toast.action || toast.tone === 'warning' || toast.tone === 'error';
+    const duration = needsAttention ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,0 +1,1 @@
+export { ValueHistoryScreen as default } from '@/screens/value-history-screen';

@@ -1,0 +1,1 @@
+export { EditStampScreen as default } from '@/screens/edit-stamp-screen';

@@ -1,0 +1,1 @@
+export { StampDetailScreen as default } from '@/screens/stamp-detail-screen';

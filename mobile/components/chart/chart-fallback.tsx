@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { useIsOnline } from '@/contexts/connectivity-context';
+
+import { ChartPlaceholder } from './chart-placeholder';
+
+interface ChartFallbackProps {
+  height: number;
+  hasError: boolean;
+  onRetry: () => void;
+}
+
+/** The offline, error or loading state of a chart whose history is not on the device. */
+export function ChartFallback({ height, hasError, onRetry }: ChartFallbackProps): ReactElement {
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return (
+      <ChartPlaceholder
+        icon="cloud-offline-outline"
+        message="This history will load when you’re back online."
+        height={height}
+      />
+    );
+  }
+  if (hasError) {
+    return (
+      <ChartPlaceholder
+        icon="alert-circle-outline"
+        message="Couldn’t load this history."
+        height={height}
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    );
+  }
+  return (
+    <SkeletonGroup label="Loading the history">
+      <Skeleton height={height} />
+    </SkeletonGroup>
+  );
+}

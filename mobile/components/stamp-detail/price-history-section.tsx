@@ -1,0 +1,151 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ChartFallback } from '@/components/chart/chart-fallback';
+import { RangeSelector } from '@/components/chart/range-selector';
+import { ValueChart } from '@/components/chart/value-chart';
+import { Card } from '@/components/ui/card';
+import { Diamond } from '@/components/ui/diamond';
+import { Divider } from '@/components/ui/divider';
+import { SectionHeader } from '@/components/ui/headers';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme-context';
+import { useItemHistory } from '@/hooks/use-item-history';
+import { formatDate } from '@/lib/dates';
+import { HISTORY_RANGES } from '@/lib/history-range';
+import { formatPercent, formatSignedMoney } from '@/lib/money';
+import { getChangeColor } from '@/lib/price-change';
+import { selectPriceRange, type PriceRange } from '@/lib/price-history';
+import type { HistoryRange, ItemHistory } from '@/services/api/generated';
+
+const PLOT_HEIGHT = 124;
+const FALLBACK_HEIGHT = 208;
+const RANGE_SELECTOR_WIDTH = 156;
+
+export function PriceHistorySection({ itemId }: { itemId: string }): ReactElement {
+  const styles = useStyles();
+  const [range, setRange] = useState<HistoryRange>('1y');
+  const { data: history, error, refetch } = useItemHistory(itemId);
+
+  return (
+    <>
+      <SectionHeader
+        title="Price history"
+        trailing={<RangeSelector value={range} onChange={setRange} style={styles.rangeSelector} />}
+      />
+      <Card style={styles.card}>
+        {history ? (
+          <PriceChart history={history} range={range} />
+        ) : (
+          <ChartFallback height={FALLBACK_HEIGHT} hasError={error !== null} onRetry={refetch} />
+        )}
+      </Card>
+    </>
+  );
+}
+
+function PriceChart({
+  history,
+  range,
+}: {
+  history: ItemHistory;
+  range: HistoryRange;
+}): ReactElement {
+  const styles = useStyles();
+  const [now] = useState(Date.now);
+  const { durationMs, phrase } = HISTORY_RANGES[range];
+  const { points, change } = useMemo(
+    () => selectPriceRange(history, now - durationMs),
+    [history, now, durationMs],
+  );
+
+  return (
+    <>
+      <ValueChart
+        label="Price history"
+        points={points}
+        currency={history.currency}
+        height={PLOT_HEIGHT}
+        emptyMessage={`No prices ${phrase}. Refresh the value to add one.`}
+      />
+      {points.length > 0 && (
+        <>
+          <Divider />
+          <View style={styles.footer}>
+            <PriceChange change={change} currency={history.currency} />
+            <Legend hasMarker={points.some(({ hasMarker }) => hasMarker)} />
+          </View>
+        </>
+      )}
+    </>
+  );
+}
+
+function PriceChange({
+  change,
+  currency,
+}: {
+  change: PriceRange['change'];
+  currency: string;
+}): ReactElement {
+  if (!change) {
+    return (
+      <Text variant="caption" align="center">
+        Each refresh adds a point.
+      </Text>
+    );
+  }
+  const { amount, ratio, referenceTime } = change;
+  const percent = ratio === null ? '' : ` (${formatPercent(ratio)})`;
+  return (
+    <Text variant="caption" align="center">
+      <Text variant="captionStrong" color={getChangeColor(amount)}>
+        {amount === 0 ? 'No change' : formatSignedMoney(amount, currency) + percent}
+      </Text>
+      {` since ${formatDate(referenceTime)}`}
+    </Text>
+  );
+}
+
+function Legend({ hasMarker }: { hasMarker: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.legend}>
+      <View style={styles.legendEntry}>
+        <View style={styles.lineSymbol} />
+        <Text variant="small">Median, one copy</Text>
+      </View>
+      <View style={styles.legendEntry}>
+        <View style={styles.bandSymbol} />
+        <Text variant="small">Low to high</Text>
+      </View>
+      {hasMarker && (
+        <View style={styles.legendEntry}>
+          <Diamond color="accentSecondary" />
+          <Text variant="small">Priced on a new basis</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  rangeSelector: { minWidth: RANGE_SELECTOR_WIDTH },
+  card: { gap: spacing.sm },
+  footer: { gap: spacing.xxs },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  lineSymbol: { width: spacing.sm, height: spacing.xxs / 2, backgroundColor: colors.accent },
+  bandSymbol: {
+    width: spacing.sm,
+    height: spacing.sm,
+    backgroundColor: colors.accentSecondaryTint,
+  },
+}));
