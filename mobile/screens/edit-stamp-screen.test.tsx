@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock } from '@/test/api-mock';
 import { buildItem } from '@/test/builders/item';
+import { pressButton } from '@/test/press-button';
 import { getCurrentUrl, returnToForeground, setIsOnline } from '@/test/render';
 import { renderWithCollection } from '@/test/render-collection';
 
@@ -17,10 +18,6 @@ function renderEditScreen(options = {}) {
     url: EDIT_URL,
     ...options,
   });
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function enterText(label: string, text: string) {

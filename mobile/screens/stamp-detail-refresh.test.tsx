@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { RefreshOutcome } from '@/services/api/generated';
 import { apiMock, buildErrorBody } from '@/test/api-mock';
 import { buildItem } from '@/test/builders/item';
+import { pressButton } from '@/test/press-button';
 import { getCurrentUrl } from '@/test/render';
 import { renderStampDetail } from '@/test/render-stamp-detail';
 
@@ -13,10 +14,6 @@ function mockOutcome(outcome: RefreshOutcome) {
   apiMock.onPost(REFRESH_URL).reply(200, { outcome, item });
 }
 
-async function pressRefresh() {
-  await fireEvent.press(await screen.findByRole('button', { name: 'Refresh value' }));
-}
-
 it('shows the new value', async () => {
   const { server } = await renderStampDetail(item);
   apiMock.onPost(REFRESH_URL).reply(() => {
@@ -24,7 +21,7 @@ it('shows the new value', async () => {
     return [200, { outcome: 'updated', item: server.getItem(item.id) }];
   });
 
-  await pressRefresh();
+  await pressButton('Refresh value');
 
   await waitFor(() => expect(screen.getByTestId('item-value')).toHaveTextContent('$5.50'));
 });
@@ -38,7 +35,7 @@ it.each([
   mockOutcome(outcome);
   await renderStampDetail(item);
 
-  await pressRefresh();
+  await pressButton('Refresh value');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -47,7 +44,7 @@ it('offers "Try again" on the card of an unpriced item when eBay is unavailable'
   mockOutcome('market_unavailable');
   await renderStampDetail(buildItem({ id: item.id, median: null }));
 
-  await pressRefresh();
+  await pressButton('Refresh value');
 
   await waitFor(() => expect(screen.getByTestId('value-card')).toHaveTextContent(/Try again/));
 });
@@ -56,7 +53,7 @@ it('reports a server error', async () => {
   apiMock.onPost(REFRESH_URL).reply(500, buildErrorBody('internal_error'));
   await renderStampDetail(item);
 
-  await pressRefresh();
+  await pressButton('Refresh value');
 
   expect(await screen.findByText(/^Perfora is having trouble/)).toBeOnTheScreen();
 });
@@ -64,7 +61,7 @@ it('reports a server error', async () => {
 it('opens the Paywall without a subscription', async () => {
   await renderStampDetail(item, { subscription: null });
 
-  await pressRefresh();
+  await pressButton('Refresh value');
 
   expect(getCurrentUrl()).toBe('/paywall');
 });

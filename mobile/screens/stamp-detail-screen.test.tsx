@@ -1,15 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getTimestampDaysAgo } from '@/test/builders/history';
 import { buildItem } from '@/test/builders/item';
+import { pressButton } from '@/test/press-button';
 import { getCurrentUrl, returnToForeground } from '@/test/render';
 import { renderStampDetail } from '@/test/render-stamp-detail';
 
 const item = buildItem({ id: 'item-1', scan_id: 'scan-1', quantity: 3, notes: 'Album 2, page 7' });
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('shows the value of all copies', async () => {
   await renderStampDetail(item);

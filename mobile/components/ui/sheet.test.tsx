@@ -1,7 +1,9 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { pressButton } from '@/test/press-button';
 
 import { Button } from './button';
 import { Sheet, SheetProvider } from './sheet';
@@ -22,10 +24,6 @@ function NotesSheet({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
       </Sheet>
     </>
   );
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openSheet({ hasUnsavedChanges = false } = {}) {
