@@ -36,6 +36,14 @@ export function formatDate(input: DateInput): string {
   return formatDateFields(input, { year: 'numeric', month: 'short', day: 'numeric' });
 }
 
+/** `2027-03-04`, the local calendar date; the inverse of `parseDate`. */
+export function formatCalendarDate(input: DateInput): string {
+  const date = parseDate(input);
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map((field) => String(field).padStart(2, '0'))
+    .join('-');
+}
+
 /** `Mar 4` */
 export function formatMonthDay(input: DateInput): string {
   return formatDateFields(input, { month: 'short', day: 'numeric' });

@@ -6,6 +6,7 @@ import { QueryProvider } from '@/components/app/query-provider';
 import { SheetProvider } from '@/components/ui/sheet';
 import { AccessGateProvider } from '@/contexts/access-gate-context';
 import { CollectionProvider } from '@/contexts/collection-context';
+import { ScanQueueProvider } from '@/contexts/scan-queue-context';
 import { useSession } from '@/contexts/session-context';
 
 export default function SignedInLayout(): ReactElement | null {
@@ -19,14 +20,21 @@ export default function SignedInLayout(): ReactElement | null {
     <QueryProvider key={session.account.id}>
       <AccessGateProvider>
         <CollectionProvider>
-          <SheetProvider>
-            <Stack screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="index" />
-              <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
-              <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-            </Stack>
-            <ConsentSheet />
-          </SheetProvider>
+          <ScanQueueProvider>
+            <SheetProvider>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="index" />
+                <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
+                <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+                {/* The dismiss gesture would compete with dragging the crop. */}
+                <Stack.Screen
+                  name="crop"
+                  options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+                />
+              </Stack>
+              <ConsentSheet />
+            </SheetProvider>
+          </ScanQueueProvider>
         </CollectionProvider>
       </AccessGateProvider>
     </QueryProvider>

@@ -1,0 +1,1 @@
+export { RecentScansScreen as default } from '@/screens/recent-scans-screen';

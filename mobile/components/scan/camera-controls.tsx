@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Spinner } from '@/components/ui/spinner';
+import { Touchable } from '@/components/ui/touchable';
+import { radii, sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme-context';
+import type { CameraSettings } from '@/hooks/use-camera-settings';
+import type { PhotoIntake } from '@/hooks/use-photo-intake';
+
+const SHUTTER_SIZE = 78;
+
+interface CameraControlsProps {
+  settings: CameraSettings;
+  intake: PhotoIntake;
+  isCameraReady: boolean;
+  onShutterPress: () => void;
+}
+
+export function CameraControls({
+  settings,
+  intake,
+  isCameraReady,
+  onShutterPress,
+}: CameraControlsProps): ReactElement {
+  const styles = useStyles();
+  const isCapturing = intake.activeSource === 'camera';
+  const isImporting = intake.activeSource === 'library';
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="images-outline"
+        label="Import photos"
+        variant="outlined"
+        size={sizes.button}
+        iconSize={sizes.iconLarge}
+        isLoading={isImporting}
+        onPress={intake.importPhotos}
+      />
+      <Touchable
+        accessibilityLabel="Take photo"
+        disabled={!isCameraReady || isImporting}
+        isLoading={isCapturing}
+        onPress={onShutterPress}
+        style={styles.shutter}
+      >
+        <View style={styles.shutterFill}>{isCapturing && <Spinner color="onPrimary" />}</View>
+      </Touchable>
+      <IconButton
+        icon={settings.isFlashOn ? 'flash' : 'flash-off-outline'}
+        label="Flash"
+        accessibilityRole="switch"
+        aria-checked={settings.isFlashOn}
+        variant={settings.isFlashOn ? 'filled' : 'outlined'}
+        size={sizes.button}
+        iconSize={sizes.iconLarge}
+        onPress={settings.toggleFlash}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
+  shutter: {
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
+    padding: spacing.xxs,
+    borderWidth: 2 * sizes.border,
+    borderColor: colors.accent,
+    borderRadius: radii.full,
+  },
+  shutterFill: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,64 @@
+import { useCameraPermissions } from 'expo-camera';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { CameraNotice } from '@/components/scan/camera-notice';
+import { LiveCamera } from '@/components/scan/live-camera';
+import { useServices } from '@/contexts/services-context';
+import type { CameraSettings } from '@/hooks/use-camera-settings';
+import { useIsForeground } from '@/hooks/use-is-foreground';
+import { useOnForeground } from '@/hooks/use-on-foreground';
+import { usePhotoIntake } from '@/hooks/use-photo-intake';
+
+/** The live camera, or the reason why it cannot run. Import works in every state. */
+export function CameraPanel({ settings }: { settings: CameraSettings }): ReactElement {
+  const { system } = useServices();
+  const intake = usePhotoIntake();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const [permission, requestPermission, refreshPermission] = useCameraPermissions();
+  const [hasMountError, setHasMountError] = useState(false);
+  useOnForeground(() => void refreshPermission());
+
+  if (permission?.status === 'undetermined') {
+    return (
+      <CameraNotice
+        icon="camera-outline"
+        title="Photograph your stamps"
+        message="Perfora uses the camera to see a stamp and identify it. It only takes a photo when you press the shutter."
+        action={{ label: 'Continue', onPress: requestPermission }}
+        intake={intake}
+      />
+    );
+  }
+  if (permission?.status === 'denied') {
+    return (
+      <CameraNotice
+        icon="videocam-off-outline"
+        title="Camera access is off"
+        message="Perfora needs the camera to photograph your stamps. Turn it on in Settings, or import photos you already have."
+        action={{ label: 'Open Settings', onPress: () => void system.openSettings() }}
+        intake={intake}
+      />
+    );
+  }
+  if (hasMountError) {
+    return (
+      <CameraNotice
+        icon="alert-circle-outline"
+        title="The camera didn’t start"
+        message="Another app may be using it. Try again, or import photos you already have."
+        action={{ label: 'Try again', onPress: () => setHasMountError(false) }}
+        intake={intake}
+      />
+    );
+  }
+  return (
+    <LiveCamera
+      isActive={permission !== null && isFocused && isForeground}
+      settings={settings}
+      intake={intake}
+      onMountError={() => setHasMountError(true)}
+    />
+  );
+}

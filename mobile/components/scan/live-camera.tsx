@@ -1,0 +1,108 @@
+import { CameraView } from 'expo-camera';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { CameraControls } from '@/components/scan/camera-controls';
+import { CornerBrackets } from '@/components/scan/corner-brackets';
+import { LabeledProgress } from '@/components/scan/labeled-progress';
+import { PhotoSurface } from '@/components/scan/photo-surface';
+import { SelectionMask } from '@/components/scan/selection-mask';
+import { ZOOM_CONTROL_INSET, ZoomControl } from '@/components/scan/zoom-control';
+import { Text } from '@/components/ui/text';
+import { radii, sizes } from '@/constants/theme';
+import type { CameraSettings } from '@/hooks/use-camera-settings';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import type { PhotoIntake } from '@/hooks/use-photo-intake';
+import { toAbsoluteLayout } from '@/lib/geometry';
+import { calculateViewfinderLayout } from '@/lib/viewfinder-layout';
+
+const GUIDE_ARM_RATIO = 0.16;
+
+interface LiveCameraProps {
+  /** The camera device is released while this is false. */
+  isActive: boolean;
+  settings: CameraSettings;
+  intake: PhotoIntake;
+  onMountError: () => void;
+}
+
+export function LiveCamera({
+  isActive,
+  settings,
+  intake,
+  onMountError,
+}: LiveCameraProps): ReactElement {
+  const cameraRef = useRef<CameraView>(null);
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const isNarrowScreen = useIsNarrowScreen();
+  const { onLayout, ...frameSize } = useLayoutSize();
+  const { guide, preview, guideRatio } = calculateViewfinderLayout(frameSize, ZOOM_CONTROL_INSET);
+
+  if (!isActive && isCameraReady) {
+    setIsCameraReady(false);
+  }
+
+  const pinchGesture = Gesture.Pinch()
+    .withTestId('camera-pinch')
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => settings.scaleZoom(scaleChange));
+
+  function handleShutterPress(): void {
+    if (cameraRef.current) void intake.capturePhoto(cameraRef.current, guideRatio);
+  }
+
+  return (
+    <>
+      <PhotoSurface testID="viewfinder" onLayout={onLayout}>
+        {frameSize.width > 0 && (
+          <>
+            <GestureDetector gesture={pinchGesture}>
+              <View style={toAbsoluteLayout(preview)}>
+                {isActive && (
+                  <CameraView
+                    ref={cameraRef}
+                    facing="back"
+                    flash={settings.isFlashOn ? 'on' : 'off'}
+                    zoom={settings.cameraZoom}
+                    onCameraReady={() => setIsCameraReady(true)}
+                    onMountError={onMountError}
+                    style={styles.camera}
+                  />
+                )}
+              </View>
+            </GestureDetector>
+            <SelectionMask selection={guide} />
+            <CornerBrackets
+              bounds={guide}
+              armLength={guide.width * GUIDE_ARM_RATIO}
+              radius={radii.card}
+            />
+            <ZoomControl level={settings.zoomLevel} onChange={settings.setZoomLevel} />
+          </>
+        )}
+      </PhotoSurface>
+      <View style={!isNarrowScreen && styles.spaciousHint}>
+        {intake.importProgress ? (
+          <LabeledProgress label="Preparing photos" {...intake.importProgress} />
+        ) : (
+          <Text variant={isNarrowScreen ? 'caption' : 'body'} color="textSecondary" align="center">
+            {'Lay it flat and keep the perforations in view.\nBlurry? Move back and zoom in.'}
+          </Text>
+        )}
+      </View>
+      <CameraControls
+        settings={settings}
+        intake={intake}
+        isCameraReady={isCameraReady}
+        onShutterPress={handleShutterPress}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  camera: { flex: 1 },
+  spaciousHint: { minHeight: sizes.row, justifyContent: 'center' },
+});

@@ -1,0 +1,92 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { ItemRowSkeleton } from '@/components/collection/collection-skeleton';
+import { BatchStatus } from '@/components/scan/batch-status';
+import { RecentScanRow } from '@/components/scan/recent-scan-row';
+import { ScanStorageBanner } from '@/components/scan/scan-storage-banner';
+import { Banner } from '@/components/ui/banner';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { BackHeader, TitleHeader } from '@/components/ui/headers';
+import { Screen } from '@/components/ui/screen';
+import { SkeletonGroup } from '@/components/ui/skeleton';
+import { StateView } from '@/components/ui/state-view';
+import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/contexts/connectivity-context';
+import { useScanQueueActions, useScanState } from '@/contexts/scan-queue-context';
+import { useGoBack } from '@/hooks/use-go-back';
+
+function EmptyList({ isLoading }: { isLoading: boolean }): ReactElement {
+  const goBack = useGoBack();
+  return isLoading ? (
+    <SkeletonGroup label="Loading your scans" style={styles.skeleton}>
+      <ItemRowSkeleton />
+      <ItemRowSkeleton />
+      <ItemRowSkeleton />
+    </SkeletonGroup>
+  ) : (
+    <StateView
+      icon="time-outline"
+      title="Nothing waiting"
+      message="Scans stay here until you save or discard them. Import several photos to identify them all at once."
+      action={{ label: 'Scan a stamp', icon: 'scan-outline', onPress: goBack }}
+    />
+  );
+}
+
+export function RecentScansScreen(): ReactElement {
+  const isOnline = useIsOnline();
+  const { discardScan, syncScans } = useScanQueueActions();
+  const scans = useScanState((state) => state.scans);
+  const syncStatus = useScanState((state) => state.syncStatus);
+  const [scanIdToDiscard, setScanIdToDiscard] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (isOnline) void syncScans();
+  }, [isOnline, syncScans]);
+
+  function confirmDiscard(): void {
+    if (scanIdToDiscard) discardScan(scanIdToDiscard);
+    setScanIdToDiscard(null);
+  }
+
+  return (
+    <Screen header={<BackHeader label="Scan" />} isScrollable={false} hasGutter={false}>
+      <FlatList
+        data={scans}
+        renderItem={({ item }) => <RecentScanRow scan={item} onDiscardPress={setScanIdToDiscard} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <TitleHeader overline="Not saved yet" title="Recent scans" />
+            <ScanStorageBanner />
+            {isOnline && syncStatus === 'failed' && (
+              <Banner
+                tone="error"
+                message="Scans from your other devices couldn’t be loaded."
+                action={{ label: 'Try again', onPress: syncScans }}
+              />
+            )}
+            <BatchStatus />
+          </View>
+        }
+        ListEmptyComponent={<EmptyList isLoading={isOnline && syncStatus === 'pending'} />}
+        contentContainerStyle={styles.list}
+      />
+      <ConfirmDialog
+        isOpen={scanIdToDiscard !== null}
+        title="Discard this scan?"
+        message="Its photo and result will be deleted from Perfora. Your photo library isn’t changed."
+        confirmLabel="Discard scan"
+        isDestructive
+        onConfirm={confirmDiscard}
+        onCancel={() => setScanIdToDiscard(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  skeleton: { gap: spacing.xs },
+});
