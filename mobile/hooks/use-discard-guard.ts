@@ -1,29 +1,41 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 interface DiscardGuard {
   isOpen: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Runs `action` at once, or after confirmation if there are unsaved changes. */
+  confirmDiscard: (action: () => void) => void;
 }
 
 /**
- * Intercepts every way of closing the screen while `hasUnsavedChanges`. Returns the props of the
- * `DiscardChangesDialog` that resumes or cancels the navigation.
+ * Intercepts every way of closing the screen while `hasUnsavedChanges`. The result includes the
+ * props of the `DiscardChangesDialog` that resumes or cancels the navigation.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [blocked, setBlocked] = useState<{ action: () => void } | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  function confirmDiscard(action: () => void): void {
+    Keyboard.dismiss();
+    if (hasUnsavedChanges) setBlocked({ action });
+    else action();
+  }
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    confirmDiscard(() => navigation.dispatch(data.action)),
+  );
 
   return {
-    isOpen: blockedAction !== null,
+    isOpen: blocked !== null,
     onConfirm: () => {
-      setBlockedAction(null);
-      if (blockedAction) navigation.dispatch(blockedAction);
+      setBlocked(null);
+      blocked?.action();
     },
-    onCancel: () => setBlockedAction(null),
+    onCancel: () => setBlocked(null),
+    confirmDiscard,
   };
 }

@@ -53,6 +53,7 @@ function ZoomablePhoto({ uri, onClose }: { uri: string; onClose: () => void }): 
               source={{ uri }}
               contentFit="contain"
               allowDownscaling={false}
+              cachePolicy="memory"
               accessible
               accessibilityLabel="Enlarged photo of the stamp"
               accessibilityIgnoresInvertColors

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,6 +28,7 @@ interface ScreenProps {
   /** The tab bar already covers the bottom safe area. */
   hasTabBar?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -39,6 +41,7 @@ export function Screen({
   hasGutter = true,
   hasTabBar = false,
   refreshControl,
+  scrollRef,
   contentStyle,
   testID,
 }: ScreenProps): ReactElement {
@@ -76,6 +79,7 @@ export function Screen({
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
+            ref={scrollRef}
             bottomOffset={footer ? footerLayout.height + spacing.xxl : KEYBOARD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoViewer } from '@/components/stamp/photo-viewer';
+import { Icon } from '@/components/ui/icon';
+import { PhotoFrame } from '@/components/ui/photo-frame';
+import { sizes, spacing } from '@/constants/theme';
+import { useScanPhotoUri } from '@/contexts/scan-queue-context';
+import { usePhotoUri } from '@/hooks/use-photo-uri';
+import type { Scan } from '@/services/api/generated';
+
+export const SCAN_PHOTO_HEIGHT = 164;
+
+export function ScanPhoto({ scan }: { scan: Scan }): ReactElement {
+  const [isViewerVisible, setIsViewerVisible] = useState(false);
+  const capturedUri = useScanPhotoUri(scan.id);
+  const downloadedUri = usePhotoUri(capturedUri ? null : scan.image_key, 'full');
+  const uri = capturedUri ?? downloadedUri;
+
+  return (
+    <>
+      <PhotoFrame
+        uri={uri}
+        variant="large"
+        cachePolicy="memory"
+        label="Enlarge photo"
+        onPress={() => setIsViewerVisible(uri !== null)}
+        style={styles.frame}
+      >
+        {uri !== null && (
+          <View style={styles.enlargeIcon}>
+            <Icon name="expand-outline" size={sizes.iconSmall} color="onPhotoAccent" />
+          </View>
+        )}
+      </PhotoFrame>
+      <PhotoViewer
+        uri={uri}
+        isVisible={isViewerVisible}
+        onClose={() => setIsViewerVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: SCAN_PHOTO_HEIGHT },
+  enlargeIcon: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+});
