@@ -1,19 +1,17 @@
-import { useAccessGate } from '@/contexts/access-gate-context';
 import { useScanQueueActions } from '@/contexts/scan-queue-context';
+import { useToast } from '@/contexts/toast-context';
+import { useSubscriberAction } from '@/hooks/use-subscriber-action';
+import { getErrorMessage } from '@/services/api/error-messages';
 
 /** Returns a function that identifies scans after the Paywall and the consent sheet, if needed. */
-export function useIdentifyScans(): (scanIds: string[]) => Promise<void> {
-  const { requestAccess } = useAccessGate();
+export function useIdentifyScans(): (scanIds: string[]) => void {
+  const runAsSubscriber = useSubscriberAction({ needsConsent: true });
   const { identifyScans } = useScanQueueActions();
+  const showToast = useToast();
 
-  async function identifyWithAccess(scanIds: string[]): Promise<{ isRefused: boolean }> {
-    const hasAccess = await requestAccess({ needsConsent: true });
-    return { isRefused: hasAccess && (await identifyScans(scanIds)) === 'access_denied' };
-  }
-
-  return async (scanIds) => {
-    const { isRefused } = await identifyWithAccess(scanIds);
-    // The server's refusal has corrected the cached account, so the gate now opens.
-    if (isRefused) await identifyWithAccess(scanIds);
+  return (scanIds) => {
+    runAsSubscriber(() => identifyScans(scanIds)).catch((error: unknown) =>
+      showToast(getErrorMessage(error), { tone: 'error' }),
+    );
   };
 }

@@ -86,7 +86,7 @@ export function usePhotoIntake(): PhotoIntake {
           setReviewedScan(scanIds[0] ?? null);
         } else if (scanIds.length > 0) {
           router.navigate('/recent');
-          void identifyScans(scanIds);
+          identifyScans(scanIds);
         }
       }),
   };

@@ -1,19 +1,21 @@
-import { useAccessGate } from '@/contexts/access-gate-context';
+import { useAccessGate, type AccessRequest } from '@/contexts/access-gate-context';
 import { hasErrorCode } from '@/services/api/api-error';
 
-/** Resolves to the result of `action`, or to null if the user is offline or does not subscribe. */
+/** Resolves to the result of `action`, or to null if the user is offline or declines. */
 type RunAsSubscriber = <T>(action: () => Promise<T>) => Promise<T | null>;
 
-/** Opens the Paywall before an action if needed, and after it if the server answers 402. */
-export function useSubscriberAction(): RunAsSubscriber {
+/** Opens the access gate before an action if needed, and again if the server refuses the action. */
+export function useSubscriberAction(
+  request: AccessRequest = { needsConsent: false },
+): RunAsSubscriber {
   const { requestAccess } = useAccessGate();
 
   const runIfAllowed: RunAsSubscriber = async (action) =>
-    (await requestAccess({ needsConsent: false })) ? action() : null;
+    (await requestAccess(request)) ? action() : null;
 
   return (action) =>
     runIfAllowed(action).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'subscription_required')) {
+      if (!hasErrorCode(error, 'subscription_required', 'consent_required')) {
         throw error;
       }
       return runIfAllowed(action);

@@ -75,7 +75,7 @@ export function CurrencyScreen(): ReactElement {
   const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
   return (
-    <Screen header={<BackHeader label="Settings" />}>
+    <Screen header={<BackHeader />}>
       <TitleHeader
         title="Currency"
         subtitle="Each value is converted at the rate of the day it was priced."

@@ -36,7 +36,7 @@ export function DeleteAccountScreen(): ReactElement {
 
   return (
     <Screen
-      header={<BackHeader label="Settings" />}
+      header={<BackHeader />}
       footer={
         <Button
           label="Delete my account"

@@ -34,7 +34,7 @@ export function PrivacyScreen(): ReactElement {
   });
 
   return (
-    <Screen header={<BackHeader label="Settings" />}>
+    <Screen header={<BackHeader />}>
       <TitleHeader title="Privacy and AI" />
       <Card style={styles.card}>
         <SectionHeader

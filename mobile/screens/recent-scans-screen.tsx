@@ -51,7 +51,7 @@ export function RecentScansScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<BackHeader label="Scan" />} isScrollable={false} hasGutter={false}>
+    <Screen header={<BackHeader />} isScrollable={false} hasGutter={false}>
       <FlatList
         data={scans}
         renderItem={({ item }) => <RecentScanRow scan={item} onDiscardPress={setScanIdToDiscard} />}

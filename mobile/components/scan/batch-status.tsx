@@ -57,7 +57,7 @@ export function BatchStatus(): ReactElement | null {
     <Button
       label={`Identify ${formatCount(pendingIds.length, 'photo')}`}
       icon="sparkles-outline"
-      onPress={() => void identifyScans(pendingIds)}
+      onPress={() => identifyScans(pendingIds)}
     />
   ) : null;
 }

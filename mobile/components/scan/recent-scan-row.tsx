@@ -91,7 +91,7 @@ export const RecentScanRow = memo(function RecentScanRow({
           icon={hasFailed ? 'refresh' : 'sparkles-outline'}
           label={hasFailed ? 'Retry' : 'Identify'}
           disabled={!isOnline}
-          onPress={() => void identifyScans([scan.id])}
+          onPress={() => identifyScans([scan.id])}
         />
       )}
       {isInProgress(scan) ? (

@@ -56,7 +56,7 @@ export function ScanActions({ scan }: { scan: ScanRecord }): ReactElement {
         label={hasFailed ? 'Retry' : 'Identify'}
         icon={hasFailed ? 'refresh' : 'sparkles-outline'}
         disabled={!isOnline}
-        onPress={() => void identifyScans([scan.id])}
+        onPress={() => identifyScans([scan.id])}
       />
       <View style={styles.row}>
         <TextButton label="Retake" icon="camera-outline" onPress={() => discardScan(scan.id)} />

@@ -17,9 +17,6 @@ import type { Services } from '@/services/services';
 
 const MAX_CONCURRENT_IDENTIFICATIONS = 3;
 
-/** `access_denied`: the server asked for a subscription or consent, and the scans are drafts. */
-export type IdentificationOutcome = 'finished' | 'access_denied';
-
 function toScanFailure(error: unknown): ScanFailure {
   if (hasErrorCode(error, 'offline', 'timeout')) {
     return 'connection_lost';
@@ -69,8 +66,11 @@ export class ScanQueue {
       }
     });
 
-  /** Identifies the drafts and failed scans among `scanIds`. Failures are stored on the scans. */
-  readonly identifyScans = async (scanIds: string[]): Promise<IdentificationOutcome> => {
+  /**
+   * Identifies the drafts and failed scans among `scanIds`, and stores each failure on its scan.
+   * Rejects only if the server requires a subscription or consent; the scans are then drafts.
+   */
+  readonly identifyScans = async (scanIds: string[]): Promise<void> => {
     const records = scanIds.flatMap((id) => this.store.getRecord(id) ?? []).filter(canIdentify);
     const runningIds = this.jobControllers.size > 0 ? this.store.getState().batchScanIds : [];
     this.store.setState({ batchScanIds: [...runningIds, ...records.map(({ id }) => id)] });
@@ -78,14 +78,13 @@ export class ScanQueue {
       records.map((record) => ({ ...record, status: 'queued', failure: null })),
     );
 
-    const outcomes = await Promise.all(
+    await Promise.all(
       records.map((record) =>
         this.runJob(record.id, (signal) =>
           this.jobLimiter.runTask(() => this.submitScan(record, signal)),
         ),
       ),
     );
-    return outcomes.includes('access_denied') ? 'access_denied' : 'finished';
   };
 
   /** Returns a scan in progress to a draft. If the server has the photo, a sync gets its result. */
@@ -138,22 +137,21 @@ export class ScanQueue {
   private async runJob(
     scanId: string,
     fetchOutcome: (signal: AbortSignal) => Promise<Scan>,
-  ): Promise<IdentificationOutcome> {
+  ): Promise<void> {
     const controller = new AbortController();
     this.jobControllers.set(scanId, controller);
     const [result] = await Promise.allSettled([fetchOutcome(controller.signal)]);
     if (controller.signal.aborted) {
-      return 'finished';
+      return;
     }
     this.jobControllers.delete(scanId);
     if (result.status === 'rejected') {
       return this.handleJobError(scanId, result.reason);
     }
     await this.store.putRecords([mergeServerScan(this.store.getRecord(scanId), result.value)]);
-    return 'finished';
   }
 
-  private handleJobError(scanId: string, error: unknown): IdentificationOutcome {
+  private handleJobError(scanId: string, error: unknown): void {
     const isAccessDenied = hasErrorCode(error, 'subscription_required', 'consent_required');
     this.store.updateRecord(
       scanId,
@@ -164,7 +162,9 @@ export class ScanQueue {
       const queuedScans = this.store.getState().scans.filter(({ status }) => status === 'queued');
       queuedScans.forEach(({ id }) => this.cancelScan(id));
     }
-    return isAccessDenied ? 'access_denied' : 'finished';
+    if (isAccessDenied) {
+      throw error;
+    }
   }
 
   private async submitScan(record: ScanRecord, signal: AbortSignal): Promise<Scan> {
