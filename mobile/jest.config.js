@@ -22,6 +22,7 @@ function createProject(platform) {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
       '^@gorhom/bottom-sheet$': '<rootDir>/test/fake-bottom-sheet',
+      '^@expo/vector-icons/Ionicons$': '<rootDir>/test/fake-ionicons',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
