@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '@/lib/text-schema';
+
 /** In the order of the condition selector. */
 export const CONDITIONS = ['unknown', 'mint', 'used', 'damaged'] as const;
 
@@ -7,7 +9,6 @@ export const MIN_YEAR = 1840;
 export const MIN_QUANTITY = 1;
 export const MAX_QUANTITY = 999;
 
-/** In Unicode code points, which is how the server counts. */
 export const MAX_LENGTHS = {
   title: 120,
   notes: 2000,
@@ -17,23 +18,6 @@ export const MAX_LENGTHS = {
   issue_name: 120,
   catalogue_hint: 60,
 } as const;
-
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return (
-    z
-      .string()
-      // Pasted text can contain U+0000, which is invisible and which PostgreSQL rejects.
-      .overwrite((text) => text.replaceAll('\u0000', '').trim())
-      .refine(
-        (text) => countCodePoints(text) <= maxLength,
-        `Use ${maxLength.toLocaleString()} characters or fewer.`,
-      )
-  );
-}
 
 function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string> {
   return createTextSchema(maxLength).transform((text) => text || null);

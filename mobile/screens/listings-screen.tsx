@@ -17,9 +17,8 @@ import { hasErrorCode } from '@/services/api/api-error';
 const SKELETON_ROW_COUNT = 6;
 
 export function ListingsScreen(): ReactElement {
-  const params = useLocalSearchParams<{ scanId: string; condition?: string; from?: string }>();
+  const params = useLocalSearchParams<{ scanId: string; condition?: string }>();
   const condition = CONDITIONS.find((value) => value === params.condition) ?? 'unknown';
-  const backLabel = params.from === 'stamp' ? 'Stamp' : 'Result';
   const { data: similarListings, error, refetch } = useListings(params.scanId, condition);
   const openLink = useOpenLink();
 
@@ -36,7 +35,7 @@ export function ListingsScreen(): ReactElement {
       <Screen
         isScrollable={false}
         hasGutter={false}
-        header={<BackHeader label={backLabel} trailing={soldItemsLink} />}
+        header={<BackHeader trailing={soldItemsLink} />}
       >
         <ListingList similarListings={similarListings} />
       </Screen>
@@ -66,7 +65,7 @@ export function ListingsScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<BackHeader label={backLabel} />}>
+    <Screen header={<BackHeader />}>
       <TitleHeader overline="On eBay" title="Similar listings" />
       {renderState()}
     </Screen>

@@ -52,5 +52,5 @@ export function ResultScreen(): ReactElement {
     );
   }
 
-  return <Screen header={<BackHeader label="Scan" />}>{renderState()}</Screen>;
+  return <Screen header={<BackHeader />}>{renderState()}</Screen>;
 }

@@ -82,7 +82,7 @@ export function IdentifiedResult({
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<BackHeader label="Scan" trailing={hasEditButton && editButton} />}
+      header={<BackHeader trailing={hasEditButton && editButton} />}
       footer={primaryButton}
     >
       {!isOnline && (

@@ -1,0 +1,43 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+
+import { ExchangeView } from '@/components/chat/exchange-view';
+import { spacing } from '@/constants/theme';
+import type { Exchange } from '@/lib/chat';
+
+interface MessageListProps {
+  exchanges: Exchange[];
+  /** Shown above the exchanges. */
+  children: ReactNode;
+}
+
+export function MessageList({ exchanges, children }: MessageListProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+
+  // Scrolling to the end instead would hide the beginning of a long reply.
+  function scrollToExchange({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+      {exchanges.map((exchange, index) => (
+        <ExchangeView
+          key={exchange.question.id}
+          exchange={exchange}
+          onLayout={index === exchanges.length - 1 ? scrollToExchange : undefined}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

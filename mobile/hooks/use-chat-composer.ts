@@ -1,0 +1,58 @@
+import { randomUUID } from 'expo-crypto';
+import { useNavigation } from 'expo-router';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useToast } from '@/contexts/toast-context';
+import { useSendMessage, type ThreadTarget } from '@/hooks/use-chat-messages';
+import { useSubscriberAction } from '@/hooks/use-subscriber-action';
+import type { NewChatMessage } from '@/services/api/generated';
+
+export interface ChatComposer {
+  /** Keeps the text of a question until its reply has arrived. */
+  draft: string;
+  setDraft: (text: string) => void;
+  /** The question whose reply is awaited. */
+  pendingQuestion: NewChatMessage | undefined;
+  /** The failure of the latest request. */
+  error: Error | null;
+  /** The epoch milliseconds of the latest request. */
+  submittedAt: number;
+  /** Opens the Paywall and the consent sheet as needed, and then sends `text`. */
+  sendQuestion: (text: string) => void;
+}
+
+export function useChatComposer(thread: ThreadTarget): ChatComposer {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const runAsSubscriber = useSubscriberAction({ needsConsent: true });
+  const { mutateAsync, variables, isPending, error, submittedAt } = useSendMessage(thread);
+  const [draft, setDraft] = useState('');
+
+  async function submitQuestion(question: NewChatMessage): Promise<void> {
+    try {
+      const exchange = await runAsSubscriber(() => mutateAsync(question));
+      if (!exchange) return;
+      setDraft('');
+      AccessibilityInfo.announceForAccessibility('The assistant has replied.');
+    } catch {
+      // An open screen shows `error`. After it has closed, only this closure has the text.
+      if (navigation.isFocused()) return;
+      showToast('Your question wasn’t answered.', {
+        tone: 'error',
+        action: { label: 'Try again', onPress: () => void submitQuestion(question) },
+      });
+    }
+  }
+
+  function sendQuestion(text: string): void {
+    if (isPending) return;
+    setDraft(text);
+    // A retry reuses the id, so the server neither stores nor counts the question twice.
+    const isRetry = error !== null && variables?.text === text;
+    void submitQuestion(isRetry ? variables : { id: randomUUID(), text });
+  }
+
+  const pendingQuestion = isPending ? variables : undefined;
+  return { draft, setDraft, pendingQuestion, error, submittedAt, sendQuestion };
+}
