@@ -5,13 +5,11 @@ import {
   buildSortedEntries,
   filterEntries,
   listCountries,
+  type FilterResult,
   type SortOrder,
 } from '@/lib/collection-list';
-import type { Item } from '@/services/api/generated';
 
-export interface CollectionListState {
-  /** The items that match `query` and `country`, in `sortOrder`. */
-  matchingItems: Item[];
+export interface CollectionListState extends FilterResult {
   countries: string[];
   query: string;
   country: string | null;
@@ -35,13 +33,13 @@ export function useCollectionList(): CollectionListState {
   }
 
   const entries = useMemo(() => buildSortedEntries(items, sortOrder), [items, sortOrder]);
-  const matchingItems = useMemo(
+  const filterResult = useMemo(
     () => filterEntries(entries, { query: deferredQuery, country }),
     [entries, deferredQuery, country],
   );
 
   return {
-    matchingItems,
+    ...filterResult,
     countries,
     query,
     country,

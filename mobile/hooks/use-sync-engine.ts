@@ -2,13 +2,14 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useIsOnline } from '@/contexts/connectivity-context';
-import { useAccount, useSubscription } from '@/contexts/session-context';
+import { useAccount, useSubscription, useUserStorage } from '@/contexts/session-context';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
 import { useOnForeground } from '@/hooks/use-on-foreground';
 import { listItems, updateItem } from '@/services/api/generated';
 import {
   buildItemRefreshOptions,
   refetchCollectionQueries,
+  removeItemHistories,
 } from '@/services/collection/collection-queries';
 import type { CollectionStore } from '@/services/collection/collection-store';
 import { SyncEngine } from '@/services/collection/sync-engine';
@@ -17,6 +18,7 @@ import { SyncEngine } from '@/services/collection/sync-engine';
 export function useSyncEngine(store: CollectionStore): SyncEngine {
   const [engine] = useState(() => new SyncEngine(store, { listItems, updateItem }));
   const queryClient = useQueryClient();
+  const storage = useUserStorage();
   const { currency } = useAccount();
   const { isSubscribed } = useSubscription();
   const isOnline = useIsOnline();
@@ -30,11 +32,14 @@ export function useSyncEngine(store: CollectionStore): SyncEngine {
 
   useEffect(() => {
     engine.start({
-      onItemsChanged: () => void refetchCollectionQueries(queryClient),
+      onItemsChanged: (deletedItemIds) => {
+        void removeItemHistories(deletedItemIds, storage);
+        void refetchCollectionQueries(queryClient);
+      },
       onValueOutdated: (itemId) => onValueOutdated(itemId),
     });
     return () => engine.stop();
-  }, [engine, queryClient]);
+  }, [engine, queryClient, storage]);
 
   useEffect(() => {
     if (isOnline) {

@@ -3,7 +3,7 @@ import { buildItem } from '@/test/builders/item';
 
 function listTitles(overridesList, { sortOrder = 'name', query = '', country = null }) {
   const entries = buildSortedEntries(overridesList.map(buildItem), sortOrder);
-  return filterEntries(entries, { query, country }).map((item) => item.title);
+  return filterEntries(entries, { query, country }).matchingItems.map((item) => item.title);
 }
 
 it('sorts by the value of all copies, with unpriced items last', () => {

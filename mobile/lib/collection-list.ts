@@ -1,4 +1,4 @@
-import { getItemValue } from '@/lib/collection-value';
+import { getItemValue, sumItemValues, type CollectionTotal } from '@/lib/collection-value';
 import { createSearchMatcher, normalizeSearchText } from '@/lib/search-text';
 import type { Item } from '@/services/api/generated';
 
@@ -9,7 +9,7 @@ export interface ListEntry {
   item: Item;
   searchText: string;
   nameKey: string;
-  valueKey: number;
+  value: number | null;
   createdAt: number;
 }
 
@@ -19,7 +19,12 @@ export interface ListFilter {
   country: string | null;
 }
 
-const UNPRICED_VALUE_KEY = -1;
+export interface FilterResult {
+  matchingItems: Item[];
+  subtotal: CollectionTotal;
+}
+
+const UNPRICED_SORT_VALUE = -1;
 const NUMBER_KEY_LENGTH = 12;
 
 // Items are immutable, so an edit recomputes the keys of one item only.
@@ -40,7 +45,7 @@ function getListEntry(item: Item): ListEntry {
       [title, country, year, denomination, catalogueHint, notes].join(' '),
     ),
     nameKey: buildNameKey(title),
-    valueKey: getItemValue(item) ?? UNPRICED_VALUE_KEY,
+    value: getItemValue(item),
     createdAt: Date.parse(item.created_at),
   };
   entriesByItem.set(item, entry);
@@ -56,7 +61,9 @@ function compareNewestFirst(first: ListEntry, second: ListEntry): number {
 }
 
 const COMPARATORS: Record<SortOrder, (first: ListEntry, second: ListEntry) => number> = {
-  value: (first, second) => second.valueKey - first.valueKey || compareNewestFirst(first, second),
+  value: (first, second) =>
+    (second.value ?? UNPRICED_SORT_VALUE) - (first.value ?? UNPRICED_SORT_VALUE) ||
+    compareNewestFirst(first, second),
   dateAdded: compareNewestFirst,
   name: (first, second) =>
     compareText(first.nameKey, second.nameKey) || compareNewestFirst(first, second),
@@ -67,14 +74,18 @@ export function buildSortedEntries(items: readonly Item[], sortOrder: SortOrder)
   return items.map(getListEntry).sort(COMPARATORS[sortOrder]);
 }
 
-/** Returns the items of the matching entries, in the order of `entries`. */
-export function filterEntries(entries: readonly ListEntry[], filter: ListFilter): Item[] {
+/** The matching items keep the order of `entries`. */
+export function filterEntries(entries: readonly ListEntry[], filter: ListFilter): FilterResult {
   const { query, country } = filter;
   const matchesQuery = createSearchMatcher(query);
-  return entries
-    .filter(({ item }) => country === null || item.country === country)
-    .filter(({ searchText }) => matchesQuery(searchText))
-    .map(({ item }) => item);
+  const matches = entries.filter(
+    ({ item, searchText }) =>
+      (country === null || item.country === country) && matchesQuery(searchText),
+  );
+  return {
+    matchingItems: matches.map(({ item }) => item),
+    subtotal: sumItemValues(matches.map(({ value }) => value)),
+  };
 }
 
 /** Returns the distinct countries by descending item count, then alphabetically. */

@@ -16,13 +16,17 @@ export function getItemValue(item: Item): number | null {
   return item.current_value === null ? null : parseMinorUnits(item.current_value, item.currency);
 }
 
-export function calculateTotal(items: readonly Item[]): CollectionTotal {
-  const values = items.map(getItemValue).filter((value) => value !== null);
+export function sumItemValues(values: readonly (number | null)[]): CollectionTotal {
+  const knownValues = values.filter((value) => value !== null);
   return {
-    value: values.length === 0 ? null : values.reduce((sum, value) => sum + value),
-    itemCount: items.length,
-    pricedCount: values.length,
+    value: knownValues.length === 0 ? null : knownValues.reduce((sum, value) => sum + value),
+    itemCount: values.length,
+    pricedCount: knownValues.length,
   };
+}
+
+export function calculateTotal(items: readonly Item[]): CollectionTotal {
+  return sumItemValues(items.map(getItemValue));
 }
 
 /** Whether `item` has a value that is older than 7 days or predates an identifying edit. */

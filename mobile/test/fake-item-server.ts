@@ -1,5 +1,5 @@
 import { ApiError } from '@/services/api/api-error';
-import type { Item, ItemEdit } from '@/services/api/generated';
+import type { Item, ItemEdit, ListItemsParams } from '@/services/api/generated';
 import { buildItem, buildItemPage } from '@/test/builders/item';
 
 const NON_IDENTIFYING_FIELDS = ['title', 'quantity', 'notes', 'deleted'];
@@ -9,17 +9,21 @@ export class FakeItemServer {
   pageSize = 500;
   private readonly items = new Map<string, Item>();
   private readonly purgedItemIds = new Set<string>();
-  private syncVersion = 0;
 
   constructor(
     items: Item[] = [],
     public currency = items[0]?.currency ?? 'USD',
+    private syncVersion = 0,
   ) {
     items.forEach((item) => this.putItem(item));
   }
 
   getItem(itemId: string) {
-    return this.items.get(itemId);
+    const item = this.items.get(itemId);
+    if (!item) {
+      throw new ApiError('not_found', 404);
+    }
+    return item;
   }
 
   /** The items that are not deleted. */
@@ -57,7 +61,7 @@ export class FakeItemServer {
     this.purgedItemIds.add(itemId);
   }
 
-  listItems({ cursor = '0' } = {}) {
+  listItems({ cursor = '0' }: ListItemsParams = {}) {
     const changedItems = [...this.items.values()]
       .filter((item) => item.sync_version > Number(cursor))
       .sort((first, second) => first.sync_version - second.sync_version);
@@ -76,12 +80,11 @@ export class FakeItemServer {
       throw new ApiError('item_purged', 410);
     }
     const item = this.getItem(itemId);
-    const ageMs = Date.parse(item.updated_at) - Date.parse(updated_at);
-    if (ageMs >= 0) {
+    if (Date.parse(updated_at) <= Date.parse(item.updated_at)) {
       const isStored = Object.entries({ deleted: false, ...changes }).every(
-        ([field, value]) => item[field] === value,
+        ([field, value]) => item[field as keyof Item] === value,
       );
-      return { is_applied: ageMs === 0 && isStored, item };
+      return { is_applied: isStored, item };
     }
 
     const editedItem = { ...item, deleted: false, ...changes, updated_at };

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SortChip } from '@/components/collection/sort-chip';
@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useCollectionState } from '@/contexts/collection-context';
 import type { CollectionListState } from '@/hooks/use-collection-list';
-import { calculateTotal } from '@/lib/collection-value';
 import { formatMoney } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/stamp-text';
 
@@ -16,12 +15,9 @@ interface ListControlsProps {
   list: CollectionListState;
 }
 
-function Subtotal({ list: { matchingItems, country } }: ListControlsProps): ReactElement {
+function Subtotal({ list: { subtotal, country } }: ListControlsProps): ReactElement {
   const currency = useCollectionState((state) => state.currency);
-  const { value, itemCount, pricedCount } = useMemo(
-    () => calculateTotal(matchingItems),
-    [matchingItems],
-  );
+  const { value, itemCount, pricedCount } = subtotal;
 
   return (
     <View accessible aria-live="polite" testID="collection-subtotal" style={styles.subtotal}>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Sparkline } from '@/components/chart/sparkline';
@@ -12,6 +12,7 @@ import { sizes, spacing } from '@/constants/theme';
 import { useCollectionTotal } from '@/contexts/collection-context';
 import { useCollectionHistory } from '@/hooks/use-collection-history';
 import { useCollectionQuery } from '@/hooks/use-collection-query';
+import { buildTotalPoints } from '@/lib/history-points';
 import { formatMoney, formatPercent, formatSignedMoney, parseMinorUnits } from '@/lib/money';
 import { getChangeColor, parsePercent } from '@/lib/price-change';
 import { SUMMARY_QUERY } from '@/services/collection/collection-queries';
@@ -45,11 +46,9 @@ function LastRefreshChange(): ReactElement | null {
 
 function HistorySparkline(): ReactElement {
   const { data: history } = useCollectionHistory('30d');
-  const points = (history?.snapshots ?? []).map((snapshot) => ({
-    time: Date.parse(snapshot.created_at),
-    value: Number(snapshot.total_value),
-  }));
-  return <Sparkline points={points} />;
+  const total = useCollectionTotal();
+  const [now] = useState(Date.now);
+  return <Sparkline points={history ? buildTotalPoints(history, total, now) : []} />;
 }
 
 /** The collection's total and its latest change. Opens Value History. */

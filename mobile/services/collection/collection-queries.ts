@@ -57,6 +57,12 @@ export function buildItemHistoryQuery(itemId: string): CollectionQuery<ItemHisto
   };
 }
 
+export async function removeItemHistories(itemIds: string[], storage: UserStorage): Promise<void> {
+  const keys = itemIds.map((itemId) => buildItemHistoryQuery(itemId).storageKey);
+  // A leftover entry is never read, and signing out removes it.
+  await storage.removeMany(keys).catch(() => undefined);
+}
+
 export function buildQueryOptions<T>(
   { storageKey, fetchData }: CollectionQuery<T>,
   storage: UserStorage,

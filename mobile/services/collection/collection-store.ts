@@ -137,7 +137,7 @@ export class CollectionStore {
       this.cache.put({ ...applyChanges(cachedItem, edit.changes), updated_at: item.updated_at });
     }
 
-    if (isApplied || omitUnchangedFields(edit.changes, item) === null) {
+    if (isApplied) {
       this.queue.markApplied(edit);
     } else {
       this.queue.markFailed(edit, 'superseded', Date.parse(item.updated_at));

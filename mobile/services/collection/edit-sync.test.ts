@@ -37,7 +37,7 @@ it('sends an edit again after a lost request', async () => {
   expect(server.getItem(item.id).notes).toBe('Hinged');
 });
 
-it('settles an edit without a notice after a lost response', async () => {
+it('dequeues an edit without a notice after a lost response', async () => {
   device.store.editItem(item.id, { notes: 'Hinged' });
   await device.sync('lose_response');
 

@@ -6,12 +6,15 @@ import { PersistentMap } from '@/services/persistent-map';
 import type { UserStorage } from '@/services/user-storage';
 
 const CHECKPOINT_KEY = 'sync-checkpoint';
+const ITEM_COUNT_KEY = 'item-count';
+
+// The generated schema is an intersection, which takes three times as long to parse at start-up.
+const itemSchema = schemas.Item.def.left.extend(schemas.Item.def.right.shape);
 
 const checkpointSchema = z.object({
   cursor: z.string().nullable(),
   currency: z.string(),
   syncedAt: z.number().nullable(),
-  itemCount: z.number(),
 });
 
 /** The server's items as of the last sync, all in one currency and without queued edits. */
@@ -21,17 +24,19 @@ export class ItemCache {
   /** Epoch milliseconds; null until this device has downloaded the whole collection. */
   syncedAt: number | null = null;
   private readonly items: PersistentMap<Item>;
+  private storedItemCount: number | null = null;
 
   constructor(
     private readonly storage: UserStorage,
     public currency: string,
   ) {
-    this.items = new PersistentMap(storage, 'items/', schemas.Item);
+    this.items = new PersistentMap(storage, 'items/', itemSchema);
   }
 
   /** Keeps the stored cursor only if the stored items are the ones that it was written for. */
   async load(): Promise<void> {
     const checkpoint = await this.storage.read(CHECKPOINT_KEY, checkpointSchema);
+    this.storedItemCount = await this.storage.read(ITEM_COUNT_KEY, z.number());
     await this.items.load();
     this.currency = checkpoint?.currency ?? this.currency;
     this.syncedAt = checkpoint?.syncedAt ?? null;
@@ -40,7 +45,7 @@ export class ItemCache {
     this.getAll()
       .filter((item) => item.currency !== this.currency)
       .forEach((item) => this.items.delete(item.id));
-    if (checkpoint?.itemCount === this.getAll().length) {
+    if (checkpoint && this.storedItemCount === this.getAll().length) {
       this.cursor = checkpoint.cursor;
     }
   }
@@ -80,9 +85,13 @@ export class ItemCache {
 
   /** Writes the items before the cursor, so that an interruption repeats a page, never skips one. */
   async flush(): Promise<void> {
-    const { cursor, currency, syncedAt } = this;
-    const checkpoint = { cursor, currency, syncedAt, itemCount: this.getAll().length };
+    const checkpoint = { cursor: this.cursor, currency: this.currency, syncedAt: this.syncedAt };
+    const itemCount = this.getAll().length;
     await this.items.flush();
+    if (itemCount !== this.storedItemCount) {
+      await this.storage.write(ITEM_COUNT_KEY, itemCount);
+      this.storedItemCount = itemCount;
+    }
     await this.storage.write(CHECKPOINT_KEY, checkpoint);
   }
 }

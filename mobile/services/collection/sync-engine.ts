@@ -16,7 +16,7 @@ export interface ItemApi {
 
 export interface SyncListener {
   /** The server's items differed from the cache, so figures derived from them are stale. */
-  onItemsChanged: () => void;
+  onItemsChanged: (deletedItemIds: string[]) => void;
   /** The server acknowledged an identifying edit, and the item needs a new price. */
   onValueOutdated: (itemId: string) => void;
 }
@@ -130,7 +130,7 @@ export class SyncEngine {
     }
     this.store.applyPage(page);
     if (page.items.length > 0 || page.deleted_item_ids.length > 0) {
-      this.listener?.onItemsChanged();
+      this.listener?.onItemsChanged(page.deleted_item_ids);
     }
     if (page.has_more) {
       await this.pullChanges(signal);
@@ -151,7 +151,7 @@ export class SyncEngine {
       page.deleted_item_ids.forEach((itemId) => itemsById.delete(itemId));
     }
     this.store.replaceItems({ ...page, items: [...itemsById.values()] });
-    this.listener?.onItemsChanged();
+    this.listener?.onItemsChanged([]);
   }
 
   private reportOutdatedValues(): void {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { formatDecimal, parseMinorUnits } from '@/lib/money';
-import type { Item, ItemPage } from '@/services/api/generated';
+import type { CollectionSummary, Item, ItemPage, RefreshChange } from '@/services/api/generated';
 
 interface ItemOverrides extends Partial<Item> {
   /** Sets the estimate and `current_value`; null builds an unpriced item. */
@@ -28,18 +28,21 @@ export function buildItem({ median = '4.00', ...overrides }: ItemOverrides = {})
     notes: '',
     currency,
     current_value: median && formatDecimal(parseMinorUnits(median, currency) * quantity, currency),
-    estimate: median && {
-      id: randomUUID(),
-      condition,
-      low: median,
-      median,
-      high: median,
-      average: median,
-      listing_count: 14,
-      currency,
-      is_condition_fallback: false,
-      fetched_at: pricedAt,
-    },
+    estimate:
+      median === null
+        ? null
+        : {
+            id: randomUUID(),
+            condition,
+            low: median,
+            median,
+            high: median,
+            average: median,
+            listing_count: 14,
+            currency,
+            is_condition_fallback: false,
+            fetched_at: pricedAt,
+          },
     price_change_percent: null,
     is_value_outdated: false,
     last_priced_at: median && pricedAt,
@@ -59,5 +62,15 @@ export function buildItemPage(overrides: Partial<ItemPage> = {}): ItemPage {
     has_more: false,
     currency: 'USD',
     ...overrides,
+  };
+}
+
+export function buildSummary(lastChange: Omit<RefreshChange, 'refreshed_at'>): CollectionSummary {
+  return {
+    total_value: '4.00',
+    currency: 'USD',
+    item_count: 1,
+    unpriced_count: 0,
+    last_change: { ...lastChange, refreshed_at: '2026-01-05T10:00:00Z' },
   };
 }
