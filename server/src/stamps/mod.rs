@@ -12,4 +12,4 @@ pub use condition::Condition;
 pub use details::StampDetails;
 pub use issuers::normalize_country;
 pub use sanitizing::sanitize_candidates;
-pub use search_query::build_search_query;
+pub use search_query::{abbreviate_denomination, build_search_query};

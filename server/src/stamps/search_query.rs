@@ -61,10 +61,7 @@ pub fn build_search_query(details: &StampDetails) -> String {
     let terms = [
         Some(get_sellers_issuer_name(&details.country).to_owned()),
         details.year.map(|year| year.to_string()),
-        Some(
-            abbreviate_denomination(&details.denomination)
-                .unwrap_or_else(|| details.denomination.clone()),
-        ),
+        Some(abbreviate_denomination(&details.denomination)),
         qualifier,
     ];
     let words = terms
@@ -81,14 +78,18 @@ fn get_sellers_issuer_name(country: &str) -> &str {
     entry.map_or(country, |(_, sellers_name)| sellers_name)
 }
 
-/// Converts "2 cents" to "2c". Returns `None` for a unit without an abbreviation.
-fn abbreviate_denomination(denomination: &str) -> Option<String> {
-    let denomination = denomination.to_lowercase();
-    let (_, [amount, unit]) = AMOUNT_AND_UNIT.captures(&denomination)?.extract();
-    let (abbreviation, _) = UNIT_ABBREVIATIONS
-        .iter()
-        .find(|(_, units)| units.contains(&unit))?;
-    Some(format!("{amount}{abbreviation}"))
+/// Converts "2 cents" to "2c". A denomination whose unit has no abbreviation is unchanged.
+pub fn abbreviate_denomination(denomination: &str) -> String {
+    let abbreviated = AMOUNT_AND_UNIT
+        .captures(&denomination.to_lowercase())
+        .and_then(|captures| {
+            let (_, [amount, unit]) = captures.extract();
+            let (abbreviation, _) = UNIT_ABBREVIATIONS
+                .iter()
+                .find(|(_, units)| units.contains(&unit))?;
+            Some(format!("{amount}{abbreviation}"))
+        });
+    abbreviated.unwrap_or_else(|| denomination.to_owned())
 }
 
 /// Omits the catalogue's name, which sellers abbreviate in many ways.

@@ -11,4 +11,5 @@ mod auth;
 mod chat;
 mod contract;
 mod events;
+mod scans;
 mod subscriptions;
