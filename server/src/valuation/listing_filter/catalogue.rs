@@ -51,10 +51,6 @@ impl CatalogueNumber {
         }
     }
 
-    pub fn has_label(&self) -> bool {
-        self.label != Label::Missing
-    }
-
     /// Compares this hint with the `numbers` of a title, within the hint's catalogue only.
     pub fn compare_with(&self, numbers: &[Self]) -> Agreement {
         if self.find_conflict(numbers).is_some() {

@@ -6,8 +6,11 @@ use std::sync::LazyLock;
 use regex::Regex;
 use rust_decimal::Decimal;
 
-use super::text::{PatternMatch, compile_pattern, extract_matches, find_matches, split_row};
-use super::vocabulary::units::{MULTIPLIERS, NUMBER_WORDS, UNITS};
+use super::text::{
+    PatternMatch, compile_pattern, extract_matches, find_matches, row_contains, split_row,
+};
+use super::vocabulary::units::{AMBIGUOUS_LETTERS, MULTIPLIERS, NUMBER_WORDS, UNITS};
+use super::years::is_year;
 
 /// Replaces each extracted denomination, so that later steps can see where one stood.
 pub const DENOMINATION_PLACEHOLDER: &str = " ¤ ";
@@ -35,7 +38,7 @@ static NOTATIONS: LazyLock<Vec<(Regex, NotationParser)>> = LazyLock::new(|| {
         ),
         // `2/6`, `10/-`, `2s6d`
         (
-            r"\b(?<shillings>\d\d?)(?:/[-=]|(?<separator>/|sh? ?)(?<pence>\d\d?)[dp]?\b)",
+            r"\b(?<shillings>\d\d?)(?:/[-=]|(?<separator>/|sh?[ .]*)(?<pence>\d\d?)[dp]?\b)",
             parse_shillings,
         ),
         // `$5`
@@ -165,10 +168,18 @@ fn parse_trailing_unit(found: &PatternMatch) -> Option<Denomination> {
             unit: None,
         });
     }
-    // Other detached letters are grades and conditions: `17 F`, `231 M`.
-    let is_detached_letter =
-        spelling.len() == 1 && !found.get_group("gap").is_empty() && spelling != "c";
-    (denomination.unit.is_some() && !is_detached_letter).then_some(denomination)
+    denomination.unit?;
+    let is_detached = !found.get_group("gap").is_empty();
+    let is_coincidence = is_detached && is_unrelated_pair(found.get_group("amount"), spelling);
+    (!is_coincidence).then_some(denomination)
+}
+
+/// Whether a whole number and the next word only resemble a denomination: a catalogue number and
+/// a grade (`17 F`), or a year and a name (`1840 Penny Black`).
+fn is_unrelated_pair(amount: &str, word: &str) -> bool {
+    amount.parse::<u32>().is_ok_and(|number| {
+        row_contains(AMBIGUOUS_LETTERS, word) || (is_year(number) && !number.is_multiple_of(1000))
+    })
 }
 
 /// Whole shillings keep their unit; shillings with pence become pence.

@@ -134,16 +134,15 @@ fn is_postal_cover(title: &ParsedTitle, condition: Condition) -> bool {
 }
 
 fn has_multiple_stamps(title: &ParsedTitle) -> bool {
+    let offers_single = title.counts_one_stamp || title.has_term(Meaning::Single);
+    let is_lot = title.has_term(Meaning::PossibleLot) && !title.has_catalogue_number();
     title.counts_several_stamps
         || title.has_term(Meaning::Multiple)
-        || (title.has_term(Meaning::Group) && !title.has_term(Meaning::Single))
+        || ((is_lot || title.has_term(Meaning::Group)) && !offers_single)
 }
 
 fn describes_stamp(title: &ParsedTitle, condition: Condition) -> bool {
     condition != Condition::Unknown
         || !title.denominations.is_empty()
-        || title
-            .catalogue_numbers
-            .iter()
-            .any(|number| number.has_label())
+        || title.has_catalogue_number()
 }

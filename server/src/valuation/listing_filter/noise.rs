@@ -7,7 +7,7 @@ use regex::Regex;
 use super::text::{SEPARATOR, compile_pattern, extract_matches};
 
 /// Words that turn the preceding number into a count.
-pub const COUNT_NOUNS: &str = "stamps|diff|different|values|vals|pcs|pieces|werte|marken|timbres|valeurs|valori|francobolli|sellos";
+pub const COUNT_NOUNS: &str = "stamps|diff|different|values|vals|pcs|pieces|count|werte|marken|timbres|valeurs|valori|francobolli|sellos";
 
 const AMOUNT: &str = r"\d+(?:[.,]\d+)*";
 const CURRENCY: &str = r"(?:(?:us|c|a)?\$|£|€|euros?|eur|usd|gbp)";
@@ -19,15 +19,18 @@ static NOISE: LazyLock<Regex> = LazyLock::new(|| {
     let patterns = [
         // Catalogue values: `CV $250`, `SG £40`, `Mi. 80,- €`.
         &format!(
-            r"\b(?:s?cv|cat|catalog|catalogue|cote|kw|retail)(?:[ .]*val(?:ue)?)?[ .:=]*{CURRENCY}?[ +]*{AMOUNT}\b"
+            r"\b(?:20\d\d s?cv|s?cv|cat|catalog|catalogue|cote|kw|retail)(?:[ .]*val(?:ue)?)?[ .:=]*{CURRENCY}?[ +]*{AMOUNT}\b"
         ),
-        &format!(r"\b(?:scott|sc|sg)[ .]*{CURRENCY} ?{AMOUNT}"),
+        &format!(r"\b(?:scott|sc|sg|book)(?: value)?[ .:]*{CURRENCY} ?{AMOUNT}"),
+        &format!(r"\({CURRENCY} ?{AMOUNT}\)"),
         &format!(r"\b(?:michel|mi)[ .]*{AMOUNT}(?:,-+| ?(?:€|euro?\b))"),
         // Perforation gauges: `perf 12`, `11x10 1/2`.
         &format!(r"\b(?:perfs?|perforation|dent|gez)[ .]*{GAUGE}(?: ?x ?{GAUGE})?\b"),
         &format!(r"\bp?{GAUGE} ?x ?{GAUGE}\b"),
+        // The corner letters of a British stamp, which can spell a term: `plate 6 (MH)`.
+        r#"\b(?:plate|pl)[ .]*\d{1,3}[ab]?[ ,("']+[a-t]-?[a-l]\b"#,
         // Production details and numeric grades: `plate 77`, `type 2`, `PSE 90`.
-        r"\b(?:plate|plt|pl|pos|position|type|die|wmk|watermark|wz)[ .]*(?:#|no\b|number)?[ .]*\d+\b",
+        r"\b(?:plate|plt|pl|pos|position|type|die|wmk|watermark|wz)[ .]*(?:#|no\b|number)?[ .]*\d+[ab]?\b",
         r"\bp# ?\d+",
         r"\b(?:graded?|pse|psag|vf|xf|superb)[ -]?(?:[7-9][058]|100)j?\b",
         // Measurements and ordinals: `4 margins`, `22 mm`, `50th`.

@@ -26,6 +26,8 @@ pub enum Meaning {
     Multiple,
     /// Several stamps, unless the title offers a single from them.
     Group,
+    /// A lot, unless the title gives a catalogue number.
+    PossibleLot,
     Single,
     /// Introduces where a single came from: `from set`.
     Origin,
@@ -156,7 +158,7 @@ struct Scope {
 impl Scope {
     fn cancels(self, meaning: Meaning) -> bool {
         match meaning {
-            Meaning::Multiple | Meaning::Group => true,
+            Meaning::Multiple | Meaning::Group | Meaning::PossibleLot => true,
             Meaning::Condition(ConditionTerm::Damage | ConditionTerm::Postmark)
             | Meaning::Variety(_)
             | Meaning::NotGenuine

@@ -5,7 +5,7 @@ use std::sync::LazyLock;
 
 use regex::Regex;
 
-use super::catalogue::{CatalogueNumber, names_several_stamps};
+use super::catalogue::{CatalogueNumber, Label, names_several_stamps};
 use super::catalogue_parser::{extract_labelled_numbers, extract_unlabelled_numbers};
 use super::denomination::{Denomination, extract_denominations};
 use super::noise::{COUNT_NOUNS, remove_full_dates, remove_noise};
@@ -17,16 +17,28 @@ use super::vocabulary::formats::{GERMAN_ABBREVIATIONS, GERMAN_WORDS};
 use super::years::extract_years;
 use crate::stamps::Condition;
 
-/// `x10`, `qty 10`, `10x`, `5v` or `6 used stamps`. A leading `X3` is a catalogue number.
 static QUANTITY: LazyLock<Regex> = LazyLock::new(|| {
-    compile_pattern(&format!(
-        r"(?:[ (\[]x ?|\bqty[ .:]*)\d{{1,3}}\b|\b\d{{1,3}}(?: ?x|v|\+? (?:{COUNT_NOUNS}))\b|^\d{{1,3}} (?:[a-z]+ ){{1,3}}stamps\b"
-    ))
+    let patterns = [
+        // `x10`, `qty 10`, `blk4`. A leading `X3` is a catalogue number.
+        r"(?:[ (\[]x ?|\bqty[ .:]*|\b(?:block|blk|pb|strip|pane))\d{1,3}\b",
+        // `10x`, `5v`, `6 stamps`
+        &format!(r"\b\d{{1,3}}(?: ?x|v|\+? (?:{COUNT_NOUNS}))\b"),
+        // A leading `(4)`
+        r"^\(\d\d?\)",
+    ];
+    compile_pattern(&patterns.join("|"))
+});
+
+/// `Ten unused vintage stamps`: a leading count with a plural later in the title.
+static LEADING_COUNT: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(
+        r"^(?:[2-9]|[1-9]\d|100|two|three|four|five|six|eight|ten|twenty) (?u:.*)\bstamps\b",
+    )
 });
 
 /// `1c-10c` or `1c, 2c & 3c`, after the denominations have been replaced by their placeholder.
 static DENOMINATION_LIST: LazyLock<Regex> =
-    LazyLock::new(|| compile_pattern(r"¤ +(?:-|,|&|and|to|thru) +¤"));
+    LazyLock::new(|| compile_pattern(r"¤ +(?:-|,|&|and|to|thru|¤) +¤"));
 
 /// `Galveston, TX`: where a cover was posted.
 static US_TOWN: LazyLock<Regex> = LazyLock::new(|| {
@@ -46,6 +58,7 @@ pub struct ParsedTitle {
     pub terms: Vec<Term>,
     /// Whether a count, or a list of numbers or denominations, shows more than one stamp.
     pub counts_several_stamps: bool,
+    pub counts_one_stamp: bool,
     pub has_mailing_place_or_date: bool,
     /// The normalized title without its numbers.
     pub remaining_text: String,
@@ -60,10 +73,13 @@ pub fn parse_title(title: &str) -> ParsedTitle {
     let mut catalogue_numbers = extract_labelled_numbers(&mut text);
     let denominations = extract_denominations(&mut text);
     let years = extract_years(&mut text);
+    let has_leading_count = LEADING_COUNT.is_match(&text);
     let quantities = extract_quantities(&mut text);
     catalogue_numbers.extend(extract_unlabelled_numbers(&mut text));
     ParsedTitle {
+        counts_one_stamp: quantities.contains(&1),
         counts_several_stamps: is_booklet
+            || has_leading_count
             || quantities.iter().any(|quantity| *quantity > 1)
             || names_several_stamps(&catalogue_numbers)
             || (denominations.windows(2).any(|pair| pair[0] != pair[1])
@@ -117,6 +133,12 @@ impl ParsedTitle {
             .iter()
             .filter(move |term| term.meaning == meaning)
             .map(|term| term.phrase)
+    }
+
+    pub fn has_catalogue_number(&self) -> bool {
+        self.catalogue_numbers
+            .iter()
+            .any(|number| number.label != Label::Missing)
     }
 
     pub fn get_condition(&self) -> Condition {

@@ -10,6 +10,9 @@ use super::text::{PatternMatch, SEPARATOR, compile_pattern, extract_matches};
 /// From the first postage stamp; larger numbers are catalogue or stock numbers.
 const YEARS: RangeInclusive<u32> = 1840..=2040;
 
+/// A longer span is the lifetime of the subject, not that of a series.
+const MAX_SERIES_YEAR_COUNT: u32 = 30;
+
 static YEAR_SPAN: LazyLock<Regex> =
     LazyLock::new(|| compile_pattern(r"\b(?<first>\d{4})(?:[-/](?<last>\d{4}|\d\d?))?\b"));
 
@@ -18,7 +21,9 @@ pub fn is_year(number: u32) -> bool {
 }
 
 pub fn extract_years(text: &mut String) -> Vec<RangeInclusive<u32>> {
-    extract_matches(text, &YEAR_SPAN, SEPARATOR, parse_year_span)
+    let mut spans = extract_matches(text, &YEAR_SPAN, SEPARATOR, parse_year_span);
+    spans.retain(|span| span.end() - span.start() <= MAX_SERIES_YEAR_COUNT);
+    spans
 }
 
 fn parse_year_span(found: &PatternMatch) -> Option<RangeInclusive<u32>> {

@@ -100,6 +100,8 @@ fn catalogue_value_is_not_a_denomination() {
             "US Columbian used CV $250",
             "US Columbian used SCV: 30.00",
             "US Columbian Mi. 80,- €",
+            "US Columbian ($30)",
+            "US Columbian 2021 SCV $1.50",
         ],
     );
 }
@@ -118,6 +120,13 @@ fn list_of_denominations_is_multiple_stamps() {
             "Columbian 1c-10c",
             "Columbian 1c, 2c & 3c",
             "Columbian 2c to $5",
+            "Columbian 1c 2c 3c",
         ],
     );
+}
+
+#[test]
+fn year_before_a_unit_name_is_not_an_amount() {
+    assert_same_denomination("1d", &["1840 Penny Black"]);
+    assert_same_denomination("25c", &["1929 cent 25"]);
 }

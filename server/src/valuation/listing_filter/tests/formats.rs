@@ -29,6 +29,7 @@ fn pairs_strips_and_blocks_are_multiple_stamps() {
             "strip of 3",
             "plate block",
             "blk/4",
+            "PB6",
             "Viererblock",
             "bloc de 4",
             "quartina",
@@ -298,4 +299,30 @@ fn term_in_the_issue_name_is_no_evidence() {
     };
 
     assert_comparable(&stamp, &["US 45c Block Island Lighthouse MNH"]);
+}
+
+#[test]
+fn leading_count_is_multiple_stamps() {
+    assert_reason(
+        &build_columbian(),
+        Some(MultipleStamps),
+        &[
+            "(4) 2c Columbian",
+            "Three 1893 2c Columbian stamps",
+            "10 used 2c Columbian stamps",
+        ],
+    );
+}
+
+#[test]
+fn collection_with_one_catalogue_number_is_a_single() {
+    assert_comparable(&build_columbian(), &["US Stamp Collection Scott 231 used"]);
+}
+
+#[test]
+fn corner_letters_after_a_plate_number_are_not_terms() {
+    assert_comparable(
+        &build_stamp("Great Britain", "1d"),
+        &["GB 1d plate 6 PB used", "GB 1d Pl.1b (BF)"],
+    );
 }

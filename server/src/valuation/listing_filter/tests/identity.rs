@@ -134,3 +134,8 @@ fn denomination_or_issue_alone_does_not_identify_the_stamp() {
         assert!(!classify_columbian(title).identifies_stamp, "{title}");
     }
 }
+
+#[test]
+fn lifetime_of_the_subject_is_no_evidence() {
+    assert_comparable(&build_columbian(), &["US 2c Columbian, engraver 1845-1885"]);
+}

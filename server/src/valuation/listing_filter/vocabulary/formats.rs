@@ -60,21 +60,25 @@ pub const FORMATS: &[(Meaning, &str)] = &[
     ),
     (
         Meaning::Group,
-        "set, sets, cpl, cplt, complete, collection, sheet, sheets, sheetlet, minisheet, s/s, m/s, \
-         pane, panes, booklet, booklets, bklt, satz, kpl, sammlung, bogen, kleinbogen, \
+        "set, sets, cpl, cplt, complete, sheet, sheets, sheetlet, minisheet, s/s, m/s, \
+         pane, panes, booklet, booklets, bklt, satz, kpl, bogen, kleinbogen, \
          markenheftchen, serie complete, feuille, feuillet, bf, carnet, serie completa, la serie, \
-         collezione, foglio, foglietto, minifoglio, libretto, coleccion, pliego, hoja",
+         foglio, foglietto, minifoglio, libretto, pliego, hoja",
+    ),
+    (
+        Meaning::PossibleLot,
+        "collection, sammlung, collezione, coleccion",
     ),
     (
         Meaning::Single,
-        "single, 1v, top value, key value, high value, booklet stamp, sheet stamp, einzelmarke, \
+        "single, top value, key value, high value, booklet stamp, sheet stamp, einzelmarke, \
          valor suelto",
     ),
     (
         Meaning::Neutral,
         "set off, sheet margin, sheet corner, bord de feuille, coin de feuille, bordo di foglio, \
          angolo di foglio, block cypher, block tagging, block tagged, pr china, proof like, \
-         lettre verte, off cover, your collection, red cross",
+         lettre verte, off cover, your collection, lots of, red cross",
     ),
 ];
 

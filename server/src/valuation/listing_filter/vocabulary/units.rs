@@ -34,6 +34,9 @@ pub const UNITS: &[&str] = &[
     "c, ca, candarin, candarins, cuartos",
 ];
 
+/// Units that are also grades, conditions or words, and count only when attached to the amount.
+pub const AMBIGUOUS_LETTERS: &str = "a, e, f, g, h, l, m, o, r, s, y";
+
 /// Sellers also quote prices with these symbols. Each is a face value only for a stamp in one of
 /// the units beside it.
 pub const PRICE_UNITS: &[(&str, &str)] = &[
