@@ -1,12 +1,19 @@
-#![allow(unused_variables)]
 use actix_web::{
     get, post,
     web::{Data, Json, Path, Query},
 };
 use uuid::Uuid;
 
-use super::models::*;
-use crate::{auth::Session, error::ApiError, state::AppState, subscriptions::ActiveSubscriber};
+use super::{
+    listing_store::load_valuation_row,
+    models::{ListingsQuery, SimilarListings, Valuation, ValuationRequest},
+    scan_valuation::{load_valuation, price_scan},
+    similar_listings::load_similar_listings,
+};
+use crate::{
+    auth::Session, error::ApiError, scans::load_scan, state::AppState,
+    subscriptions::ActiveSubscriber,
+};
 
 /// Prices the selected candidate of an identified scan. Needs a subscription.
 ///
@@ -21,7 +28,8 @@ pub async fn create_valuation(
     scan_id: Path<Uuid>,
     request: Json<ValuationRequest>,
 ) -> Result<Json<Valuation>, ApiError> {
-    todo!()
+    let valuation = price_scan(&state, &subscriber.user, *scan_id, request.condition).await?;
+    Ok(Json(valuation))
 }
 
 /// Returns the stored valuation; 404 if there is none for the selected candidate.
@@ -34,7 +42,10 @@ pub async fn get_valuation(
     session: Session,
     scan_id: Path<Uuid>,
 ) -> Result<Json<Valuation>, ApiError> {
-    todo!()
+    let mut connection = state.pool.get().await?;
+    let scan = load_scan(&mut connection, session.user.id, *scan_id).await?;
+    let valuation = load_valuation(&mut connection, scan.id, &session.user.currency).await?;
+    Ok(Json(valuation))
 }
 
 /// Returns the latest listings of a scan or of its item, classified for one condition.
@@ -48,5 +59,11 @@ pub async fn get_listings(
     scan_id: Path<Uuid>,
     query: Query<ListingsQuery>,
 ) -> Result<Json<SimilarListings>, ApiError> {
-    todo!()
+    let mut connection = state.pool.get().await?;
+    let scan = load_scan(&mut connection, session.user.id, *scan_id).await?;
+    let valuation = load_valuation_row(&mut connection, scan.id).await?;
+    let currency = &session.user.currency;
+    let listings =
+        load_similar_listings(&mut connection, valuation, query.condition, currency).await?;
+    Ok(Json(listings))
 }

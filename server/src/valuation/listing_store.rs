@@ -12,6 +12,7 @@ use super::{
 };
 use crate::{
     database::Connection,
+    error::ApiError,
     schema::{similar_listings, valuations},
     stamps::StampDetails,
 };
@@ -46,6 +47,15 @@ pub async fn find_valuation(
         .optional()
 }
 
+pub async fn load_valuation_row(
+    connection: &mut Connection,
+    scan_id: Uuid,
+) -> Result<ValuationRow, ApiError> {
+    find_valuation(connection, scan_id)
+        .await?
+        .ok_or_else(|| ApiError::not_found("valuation of scan", scan_id))
+}
+
 pub async fn load_listings(
     connection: &mut Connection,
     scan_id: Uuid,
@@ -56,11 +66,11 @@ pub async fn load_listings(
         .await
 }
 
-pub async fn count_listings(connection: &mut Connection, scan_id: Uuid) -> QueryResult<i64> {
+pub async fn count_listings(connection: &mut Connection, scan_id: Uuid) -> QueryResult<usize> {
     similar_listings::table
         .filter(similar_listings::scan_id.eq(scan_id))
-        .count()
-        .get_result(connection)
+        .select(similar_listings::scan_id)
+        .execute(connection)
         .await
 }
 

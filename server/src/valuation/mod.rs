@@ -9,6 +9,7 @@ mod listing_store;
 mod market_search;
 mod models;
 mod pricing;
+mod scan_valuation;
 mod search_cache;
 mod search_quota;
 pub mod selection;

@@ -168,18 +168,20 @@ fn parse_trailing_unit(found: &PatternMatch) -> Option<Denomination> {
             unit: None,
         });
     }
-    denomination.unit?;
-    let is_detached = !found.get_group("gap").is_empty();
-    let is_coincidence = is_detached && is_unrelated_pair(found.get_group("amount"), spelling);
-    (!is_coincidence).then_some(denomination)
+    (denomination.unit.is_some() && !is_other_kind_of_number(found)).then_some(denomination)
 }
 
-/// Whether a whole number and the next word only resemble a denomination: a catalogue number and
-/// a grade (`17 F`), or a year and a name (`1840 Penny Black`).
-fn is_unrelated_pair(amount: &str, word: &str) -> bool {
-    amount.parse::<u32>().is_ok_and(|number| {
-        row_contains(AMBIGUOUS_LETTERS, word) || (is_year(number) && !number.is_multiple_of(1000))
-    })
+/// Whether a whole number before a unit is a catalogue number with a suffix (`634d`) or a grade
+/// (`17 F`), or a year before a name (`1840 Penny Black`). Large face values are round numbers.
+fn is_other_kind_of_number(found: &PatternMatch) -> bool {
+    let Ok(number) = found.get_group("amount").parse::<u32>() else {
+        return false;
+    };
+    if found.get_group("gap").is_empty() {
+        return number > 100 && !number.is_multiple_of(5);
+    }
+    row_contains(AMBIGUOUS_LETTERS, found.get_group("unit"))
+        || (is_year(number) && !number.is_multiple_of(1000))
 }
 
 /// Whole shillings keep their unit; shillings with pence become pence.

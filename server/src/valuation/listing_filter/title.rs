@@ -19,8 +19,8 @@ use crate::stamps::Condition;
 
 static QUANTITY: LazyLock<Regex> = LazyLock::new(|| {
     let patterns = [
-        // `x10`, `qty 10`, `blk4`. A leading `X3` is a catalogue number.
-        r"(?:[ (\[]x ?|\bqty[ .:]*|\b(?:block|blk|pb|strip|pane))\d{1,3}\b",
+        // `x10`, `qty 10`, `lot of 1`, `blk4`. A leading `X3` is a catalogue number.
+        r"(?:[ (\[]x ?|\bqty[ .:]*|\b(?:lot of |set of |block|blk|pb|strip|pane))\d{1,3}\b",
         // `10x`, `5v`, `6 stamps`
         &format!(r"\b\d{{1,3}}(?: ?x|v|\+? (?:{COUNT_NOUNS}))\b"),
         // A leading `(4)`

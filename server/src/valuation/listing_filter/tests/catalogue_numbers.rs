@@ -19,6 +19,7 @@ fn number_without_a_catalogue_name_is_read_as_scott() {
         &[
             "US #233 Columbian",
             "US 233 used",
+            "US 231c used 2c",
             "US Stamp 372 2c",
             "372: Columbian",
             "233 VF Columbian",

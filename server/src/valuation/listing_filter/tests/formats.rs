@@ -85,7 +85,7 @@ fn count_above_one_is_multiple_stamps() {
 
 #[test]
 fn count_of_one_is_a_single() {
-    assert_fragments(None, &["x1", "1v complete"]);
+    assert_fragments(None, &["x1", "1v complete", "set of 1"]);
 }
 
 #[test]
@@ -193,6 +193,7 @@ fn covers_and_stationery_are_postal_covers() {
             "postcard",
             "auf Brief",
             "sur lettre",
+            "addressed",
         ],
     );
 }

@@ -35,7 +35,8 @@ pub const FORMATS: &[(Meaning, &str)] = &[
          post card, postal card, maxi card, maxicard, maximum card, phq, souvenir page, \
          souvenir card, aerogramme, stationery, cut square, wrapper, postal history, brief, beleg, \
          ersttagsbrief, etb, mef, mif, ganzsache, postkarte, lettre, enveloppe, lsc, premier jour, \
-         entier, busta, lettera, cartolina, intero postale, spd, entero postal",
+         entier, busta, lettera, cartolina, intero postale, spd, entero postal, addressed, \
+         addr, unaddr, flap, backstamp",
     ),
     (
         Meaning::PossibleCover,
@@ -63,7 +64,7 @@ pub const FORMATS: &[(Meaning, &str)] = &[
         "set, sets, cpl, cplt, complete, sheet, sheets, sheetlet, minisheet, s/s, m/s, \
          pane, panes, booklet, booklets, bklt, satz, kpl, bogen, kleinbogen, \
          markenheftchen, serie complete, feuille, feuillet, bf, carnet, serie completa, la serie, \
-         foglio, foglietto, minifoglio, libretto, pliego, hoja",
+         foglio, foglietto, minifoglio, libretto, pliego, hoja, valori, valeurs, werte",
     ),
     (
         Meaning::PossibleLot,
