@@ -27,7 +27,7 @@ export function getConfidenceLevel({ confidence, is_corrected }: Candidate): Con
 
 /** Empty if the field is unknown. */
 function normalizeField(stamp: StampDetails, field: StampField): string {
-  return normalizeSearchText(String(stamp[field] ?? '')).replace(/[\s#]/g, '');
+  return normalizeSearchText(String(stamp[field] ?? '')).replace(/[\s#~]/g, '');
 }
 
 function hasEqualField(first: StampDetails, second: StampDetails, field: StampField): boolean {
