@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { setIsConnected } from '@/test/fake-net-info';
@@ -35,6 +36,9 @@ jest.mock('expo-localization', () => ({
 }));
 
 setUpTests();
+
+// With a cold transform cache, a lazily required module can delay a render by several seconds.
+configure({ asyncUtilTimeout: 15_000 });
 
 // The query cache's garbage collection timers would keep Jest running for five minutes.
 timeoutManager.setTimeoutProvider({

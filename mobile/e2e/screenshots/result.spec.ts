@@ -113,11 +113,11 @@ test('large amounts', async ({ page, user }) => {
 
 test('loading and error', async ({ page, user }) => {
   const scan = await user.uploadSample();
-  await stallRequests(page, '/scans**');
+  await stallRequests(page, '/scans{,/*}');
   await page.goto(`/result/${scan.id}`);
   await expect(page.getByLabel('Loading the result')).toBeVisible();
   await captureScreen(page, 'result-loading');
-  await failRequests(page, '/scans**');
+  await failRequests(page, '/scans{,/*}');
   await page.reload();
   await expect(page.getByText('Couldn’t load this scan')).toBeVisible();
   await captureScreen(page, 'result-error');

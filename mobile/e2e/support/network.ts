@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+import { API_URL } from './environment';
+
+/** Answers the API requests that match the glob `pathPattern` with status 500. */
+export function failRequests(page: Page, pathPattern: string) {
+  return page.route(API_URL + pathPattern, (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'simulated failure' } }),
+  );
+}
+
+/** Leaves the API requests that match the glob `pathPattern` without a response. */
+export function stallRequests(page: Page, pathPattern: string) {
+  return page.route(API_URL + pathPattern, () => {});
+}
