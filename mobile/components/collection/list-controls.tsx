@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SortChip } from '@/components/collection/sort-chip';
-import { Chip } from '@/components/ui/chip';
+import { FilterChips } from '@/components/collection/filter-chips';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -40,28 +39,7 @@ export function ListControls({ list }: ListControlsProps): ReactElement {
   return (
     <View style={styles.controls}>
       <SearchField label="Search your stamps" value={list.query} onChangeText={list.setQuery} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.chipScroller}
-        contentContainerStyle={styles.chips}
-      >
-        <SortChip value={list.sortOrder} onChange={list.setSortOrder} />
-        <Chip
-          label="All"
-          isSelected={list.country === null}
-          onPress={() => list.setCountry(null)}
-        />
-        {list.countries.map((country) => (
-          <Chip
-            key={country}
-            label={country}
-            isSelected={country === list.country}
-            onPress={() => list.setCountry(country === list.country ? null : country)}
-          />
-        ))}
-      </ScrollView>
+      <FilterChips sortOrder={list.sortOrder} countries={list.countries} selectedCountry={list.country} onSortOrderChange={list.setSortOrder} onCountryChange={list.setCountry} />
       {isFiltered && list.matchingItems.length > 0 && <Subtotal list={list} />}
     </View>
   );
@@ -69,8 +47,6 @@ export function ListControls({ list }: ListControlsProps): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.xs },
-  chipScroller: { marginHorizontal: -spacing.gutter },
-  chips: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
   subtotal: {
     flexDirection: 'row',
     alignItems: 'center',

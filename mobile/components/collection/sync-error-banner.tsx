@@ -4,11 +4,13 @@ import { Banner } from '@/components/ui/banner';
 import { useCollectionState } from '@/contexts/collection-context';
 import { useIsOnline } from '@/contexts/connectivity-context';
 import { useSyncRetry } from '@/hooks/use-sync-retry';
+import { hasErrorCode } from '@/services/api/api-error';
 
 /** Reports a sync that failed although the device is online. */
 export function SyncErrorBanner(): ReactElement | null {
   const isOnline = useIsOnline();
-  const hasSyncError = useCollectionState((state) => state.syncError !== null);
+  // An `offline` error remains after reconnection until the next sync finishes.
+  const hasSyncError = useCollectionState(({ syncError }) => syncError !== null && !hasErrorCode(syncError, 'offline'));
   const retryAction = useSyncRetry();
   if (!isOnline || !hasSyncError) {
     return null;
