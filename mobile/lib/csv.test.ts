@@ -11,12 +11,19 @@ it('starts with a byte order mark and the header', () => {
   expect(buildCollectionCsv([buildItem()])).toMatch(/^\uFEFFTitle,Country,Year,/);
 });
 
-it.each(['Album 2, page 14', 'The "inverted" one', 'First line\nSecond line', 'Windows\r\nline break', '2½d', '日本郵便 菊切手', 'a=1+1'])(
-  'reads %j back unchanged',
-  (text) => {
-    expect(exportAndParse(buildItem({ title: text, notes: text }))).toMatchObject([{ Title: text, Notes: text }]);
-  },
-);
+it.each([
+  'Album 2, page 14',
+  'The "inverted" one',
+  'First line\nSecond line',
+  'Windows\r\nline break',
+  '2½d',
+  '日本郵便 菊切手',
+  'a=1+1',
+])('reads %j back unchanged', (text) => {
+  expect(exportAndParse(buildItem({ title: text, notes: text }))).toMatchObject([
+    { Title: text, Notes: text },
+  ]);
+});
 
 it.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1+1', '\t=1+1', '=1+1\nSecond line', '＝1+1'])(
   'marks %j as text so that it is not a formula',
@@ -41,5 +48,8 @@ it('writes local calendar dates, oldest item first', () => {
   const newerItem = buildItem({ created_at: new Date(2027, 2, 4, 23, 30).toISOString() });
   const olderItem = buildItem({ created_at: new Date(2026, 11, 25, 0, 30).toISOString() });
 
-  expect(exportAndParse(newerItem, olderItem)).toMatchObject([{ 'Added on': '2026-12-25' }, { 'Added on': '2027-03-04' }]);
+  expect(exportAndParse(newerItem, olderItem)).toMatchObject([
+    { 'Added on': '2026-12-25' },
+    { 'Added on': '2027-03-04' },
+  ]);
 });

@@ -4,7 +4,10 @@ import { buildSubscription } from '@/test/builders/account';
 const PERIOD_END = new Date(2027, 2, 4, 12);
 
 function summarizeAt(status, now: number) {
-  return summarizeSubscription(buildSubscription({ status, current_period_end: PERIOD_END.toISOString() }), now);
+  return summarizeSubscription(
+    buildSubscription({ status, current_period_end: PERIOD_END.toISOString() }),
+    now,
+  );
 }
 
 it.each([

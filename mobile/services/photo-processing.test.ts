@@ -7,7 +7,10 @@ const ORIGINAL_URI = 'file:///cache/stamp.heic';
 it('saves a JPEG with a long edge of 1600 px', async () => {
   await cropPhoto(ORIGINAL_URI, createFullCrop);
 
-  expect(onImageSaved.mock.lastCall[0]).toMatchObject({ format: 'jpeg', resize: { width: 1200, height: 1600 } });
+  expect(onImageSaved.mock.lastCall[0]).toMatchObject({
+    format: 'jpeg',
+    resize: { width: 1200, height: 1600 },
+  });
 });
 
 it('applies the selected region and rotation', async () => {

@@ -31,9 +31,13 @@ export class FakeScanServer {
     apiMock.onGet('/scans').reply(handle(() => [200, [...this.scans.values()]]));
     apiMock.onPost('/scans').reply(handle((_, request) => this.handleUpload(request)));
     apiMock.onPost(/\/retry$/).reply(handle(async (id) => [200, await this.identifyScan(id)]));
-    apiMock.onGet(SCAN_PATH).reply(
-      handle((id) => (this.scans.has(id) ? [200, this.scans.get(id)] : [404, buildErrorBody('not_found')])),
-    );
+    apiMock
+      .onGet(SCAN_PATH)
+      .reply(
+        handle((id) =>
+          this.scans.has(id) ? [200, this.scans.get(id)] : [404, buildErrorBody('not_found')],
+        ),
+      );
     apiMock.onDelete(SCAN_PATH).reply(handle((id) => [this.scans.delete(id) ? 204 : 404]));
   }
 
@@ -76,7 +80,10 @@ export class FakeScanServer {
     this.scans.set(id, scan);
     await this.identifierGate;
     const { errorCode } = this;
-    this.scans.set(id, errorCode ? { ...scan, status: 'failed', error_code: errorCode } : buildScan({ id }));
+    this.scans.set(
+      id,
+      errorCode ? { ...scan, status: 'failed', error_code: errorCode } : buildScan({ id }),
+    );
     return this.scans.get(id);
   }
 }

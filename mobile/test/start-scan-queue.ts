@@ -16,7 +16,9 @@ export async function startScanQueue({ draftCount = 1, services = createFakeServ
   const queue = new ScanQueue(store, services.createFilePart);
   queues.push(queue);
   await store.open();
-  const scanIds = await Promise.all(Array.from({ length: draftCount }, () => queue.addPhoto(PHOTO_URI)));
+  const scanIds = await Promise.all(
+    Array.from({ length: draftCount }, () => queue.addPhoto(PHOTO_URI)),
+  );
 
   return {
     queue,

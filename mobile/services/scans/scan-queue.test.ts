@@ -63,7 +63,9 @@ describe('identifying', () => {
 
     await queue.identifyScans(scanIds);
 
-    expect(getScans()).toMatchObject([{ status: 'failed', failure: 'identification_limit_reached' }]);
+    expect(getScans()).toMatchObject([
+      { status: 'failed', failure: 'identification_limit_reached' },
+    ]);
   });
 
   it('identifies once when a cancelled scan is submitted again', async () => {

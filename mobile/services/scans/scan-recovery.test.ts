@@ -133,7 +133,9 @@ describe('an app restart', () => {
     void restartedApp.queue.identifyScans(app.scanIds);
     await jest.runAllTimersAsync();
 
-    expect(restartedApp.getScans().map(({ status }) => status)).toEqual(Array(5).fill('identified'));
+    expect(restartedApp.getScans().map(({ status }) => status)).toEqual(
+      Array(5).fill('identified'),
+    );
     expect(server.identificationCount).toBe(5);
   });
 
