@@ -98,3 +98,13 @@ pub async fn purge_expired_searches(
     diesel::delete(expired_searches).execute(connection).await?;
     Ok(())
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn cache_key_ignores_case_spacing_and_word_order() {
+        assert_eq!(normalize_query(" US  Columbian 2c"), "2c columbian us");
+    }
+}

@@ -3,6 +3,8 @@
 
 mod apple;
 mod assistant;
+mod ebay;
+mod ecb;
 mod identifier;
 mod mailer;
 mod model_client;
