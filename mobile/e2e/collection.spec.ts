@@ -1,16 +1,16 @@
-import { editNotes, getItemRow, listItems, openCollection, updateItem } from './support/collection';
+import {
+  editNotes,
+  getItemRow,
+  listItems,
+  openCollection,
+  updateItem,
+  waitForPhotos,
+} from './support/collection';
 import { expect, test } from './support/fixtures';
 import { importPhotos } from './support/scanning';
 import { getSamplePath } from './support/environment';
 
 const NOTES = 'From Grandpa’s green album';
-
-async function expectLoadedPhotoCount(page, expectedCount) {
-  const photos = page.getByTestId('collection-list').locator('img');
-  await expect
-    .poll(() => photos.evaluateAll((images) => images.filter((image) => image.naturalWidth).length))
-    .toBe(expectedCount);
-}
 
 test('acceptance 1: first scan is empty-state friendly', async ({ page }) => {
   await page.goto('/');
@@ -27,7 +27,7 @@ test('acceptance 7: offline viewing', async ({ page, user, device }) => {
   await user.addItems({ count: 5 });
   const summary = await user.callApi('GET', '/collection');
   await openCollection(page);
-  await expectLoadedPhotoCount(page, 5);
+  await waitForPhotos(page, 5);
 
   await device.goOffline();
   await page.goto('/');
@@ -39,7 +39,7 @@ test('acceptance 7: offline viewing', async ({ page, user, device }) => {
   for (const item of await listItems(user)) {
     await expect(getItemRow(page, item)).toBeVisible();
   }
-  await expectLoadedPhotoCount(page, 5);
+  await waitForPhotos(page, 5);
 
   await page.getByRole('tab', { name: 'Scan' }).click();
   await importPhotos(page, [getSamplePath()]);

@@ -76,6 +76,7 @@ describe('header', () => {
     ['18.40', '1.5', '+$18.40 (1.5%)'],
     ['-3.00', '-2.1', '−$3.00 (2.1%)'],
     ['4.00', null, '+$4.00'],
+    ['0.00', '0.0', 'No change since last refresh'],
   ])('shows a change of %s and %s percent as %s', async (amount, percent, expectedText) => {
     apiMock.onGet('/collection').reply(200, buildSummary({ amount, percent }));
 

@@ -56,7 +56,7 @@ it('runs at most three downloads at once', async () => {
   expect(fileStore.downloadFile).toHaveBeenCalledTimes(3);
 });
 
-it('downloads a photo that comes on screen before the queued ones', async () => {
+it('downloads the photos that come on screen in order, before the queued ones', async () => {
   photoStore.setImageKeys(['a', 'b', 'c', 'd', 'e']);
   fileStore.downloadFile.mockImplementation(
     () => new Promise((resolve) => setTimeout(resolve, 10)),
@@ -64,9 +64,10 @@ it('downloads a photo that comes on screen before the queued ones', async () => 
   await photoStore.start();
 
   photoStore.subscribe({ imageKey: 'e', size: 'full' }, () => {});
+  photoStore.subscribe({ imageKey: 'd', size: 'full' }, () => {});
   await jest.advanceTimersByTimeAsync(10);
 
-  expect(getRequestedPaths()[3]).toBe('photos/e-full.jpg');
+  expect(getRequestedPaths().slice(3, 5)).toEqual(['photos/e-full.jpg', 'photos/d-full.jpg']);
 });
 
 it('notifies a subscriber when its photo has been downloaded', async () => {

@@ -36,7 +36,8 @@ export class PhotoStore {
   private readonly urisByFileName = new Map<string, string>();
   private readonly subscriptions = new Set<PhotoSubscription>();
   private readonly retryTimer = new RetryTimer();
-  private downloadQueue: Photo[] = [];
+  private visibleQueue: Photo[] = [];
+  private backgroundQueue: Photo[] = [];
   /** Null until the collection is known; no file is deleted before then. */
   private imageKeys: string[] | null = null;
   private controller = new AbortController();
@@ -75,7 +76,7 @@ export class PhotoStore {
     this.subscriptions.add(subscription);
     if (this.getUri(photo) === null) {
       void this.resolveUri(buildFileName(photo));
-      this.downloadQueue.unshift(photo);
+      this.visibleQueue = this.listVisiblePhotos();
       this.resumeDownloads();
     }
     return () => this.subscriptions.delete(subscription);
@@ -83,7 +84,7 @@ export class PhotoStore {
 
   resumeDownloads(): void {
     while (this.isRunning && this.downloadingFileNames.size < MAX_CONCURRENT_DOWNLOADS) {
-      const photo = this.downloadQueue.shift();
+      const photo = this.visibleQueue.shift() ?? this.backgroundQueue.shift();
       if (!photo) {
         return;
       }
@@ -93,20 +94,24 @@ export class PhotoStore {
     }
   }
 
+  private listVisiblePhotos(): Photo[] {
+    return [...this.subscriptions].map(({ photo }) => photo);
+  }
+
   private reconcileFiles(): void {
     if (!this.isRunning) {
       return;
     }
     const imageKeys = this.imageKeys ?? [];
     const photos = [
-      ...[...this.subscriptions].map(({ photo }) => photo),
+      ...this.listVisiblePhotos(),
       ...imageKeys.map((imageKey): Photo => ({ imageKey, size: 'thumbnail' })),
       ...imageKeys.map((imageKey): Photo => ({ imageKey, size: 'full' })),
     ];
     if (this.imageKeys !== null) {
       this.deleteFilesExcept(new Set(photos.map(buildFileName)));
     }
-    this.downloadQueue = photos.filter((photo) => this.needsDownload(photo));
+    this.backgroundQueue = photos.filter((photo) => this.needsDownload(photo));
     this.resumeDownloads();
   }
 
@@ -148,7 +153,7 @@ export class PhotoStore {
   /** Requeues `photo` last, so that a photo that always fails cannot block the others. */
   private scheduleRetry(photo: Photo): void {
     if (this.isRunning) {
-      this.downloadQueue.push(photo);
+      this.backgroundQueue.push(photo);
       this.retryTimer.schedule(() => this.resumeDownloads());
     }
   }

@@ -98,7 +98,7 @@ export function CollectionList(): ReactElement {
               : 'Try a title, country, year, catalogue number or a word from your notes.'
           }
           action={{ label: 'Show all stamps', onPress: clearFilters }}
-          style={styles.row}
+          style={styles.noMatch}
         />
       }
     />
@@ -108,5 +108,6 @@ export function CollectionList(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.md },
   header: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  noMatch: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xxl },
   row: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 });

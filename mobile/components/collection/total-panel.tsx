@@ -25,16 +25,21 @@ function LastRefreshChange(): ReactElement | null {
   const amount = parseMinorUnits(summary.last_change.amount, summary.currency);
   const ratio = parsePercent(summary.last_change.percent);
   const color = getChangeColor(amount);
+  if (amount === 0) {
+    return (
+      <Text variant="caption" align="center">
+        No change since last refresh
+      </Text>
+    );
+  }
 
   return (
     <View style={styles.change}>
-      {amount !== 0 && (
-        <Icon
-          name={amount > 0 ? 'trending-up' : 'trending-down'}
-          size={sizes.iconSmall}
-          color={color}
-        />
-      )}
+      <Icon
+        name={amount > 0 ? 'trending-up' : 'trending-down'}
+        size={sizes.iconSmall}
+        color={color}
+      />
       <Text variant="captionStrong" color={color}>
         {formatSignedMoney(amount, summary.currency)}
         {ratio !== null && ` (${formatPercent(ratio)})`}

@@ -1,28 +1,27 @@
-import { editNotes, listItems, openCollection, updateItem } from '../support/collection';
-import { API_URL } from '../support/environment';
+import {
+  editNotes,
+  listItems,
+  openCollection,
+  updateItem,
+  waitForPhotos,
+} from '../support/collection';
 import { expect, test } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
 
-const ITEMS_PATTERN = `${API_URL}/items*`;
 const LONG_TITLE =
   '24¢ Curtiss Jenny airmail, carmine rose and blue, top margin copy with plate number, from Grandpa’s second green album';
 
-function failItemRequests(page) {
-  return page.route(ITEMS_PATTERN, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal', message: 'simulated failure' } }),
-  );
-}
-
 test.describe('demo account', () => {
   test.use({ isDemoAccount: true });
-  test.beforeEach(({ page }) => openCollection(page));
-
-  test('list', async ({ page }) => {
-    await expect(page.getByText('since last refresh')).toBeVisible();
-    await captureScreen(page, 'collection', { isMainScreen: true });
+  test.beforeEach(async ({ page }) => {
+    await openCollection(page);
+    await waitForPhotos(page, 6);
   });
 
-  test('sort order', async ({ page }) => {
+  test('list and sort sheet', async ({ page }) => {
+    await expect(page.getByText('since last refresh')).toBeVisible();
+    await captureScreen(page, 'collection', { isMainScreen: true });
     await page.getByRole('button', { name: 'Sort by' }).click();
     await captureScreen(page, 'collection-sort');
   });
@@ -40,13 +39,12 @@ test.describe('demo account', () => {
   });
 
   test('offline', async ({ page, device }) => {
-    await page.waitForLoadState('networkidle');
     await device.goOffline();
     await captureScreen(page, 'collection-offline');
   });
 
   test('sync error', async ({ page }) => {
-    await failItemRequests(page);
+    await failRequests(page, '/items*');
     await page.reload();
     await expect(page.getByText('Your collection couldn’t sync')).toBeVisible();
     await captureScreen(page, 'collection-sync-error');
@@ -60,14 +58,14 @@ test('empty', async ({ page }) => {
 });
 
 test('loading', async ({ page }) => {
-  await page.route(ITEMS_PATTERN, () => {});
+  await stallRequests(page, '/items*');
   await page.goto('/collection');
   await expect(page.getByLabel('Loading your stamps')).toBeVisible();
   await captureScreen(page, 'collection-loading');
 });
 
 test('error', async ({ page }) => {
-  await failItemRequests(page);
+  await failRequests(page, '/items*');
   await page.goto('/collection');
   await expect(page.getByText('Couldn’t load your stamps')).toBeVisible();
   await captureScreen(page, 'collection-error');
@@ -77,6 +75,7 @@ test('refresh', async ({ page, user, setScenario }) => {
   await user.addItems({ count: 24, priced_days_ago: 8 });
   await setScenario({ market_delay_ms: 4_000 });
   await openCollection(page);
+  await waitForPhotos(page, 6);
   await captureScreen(page, 'collection-stale');
 
   await page.getByRole('button', { name: 'Refresh values' }).click();
@@ -97,6 +96,7 @@ test('long title, large amounts, and outdated and unpriced items', async ({ page
   });
   await user.callApi('PATCH', '/account', { data: { currency: 'JPY' } });
   await openCollection(page);
+  await waitForPhotos(page, 3);
   await captureScreen(page, 'collection-limits', { isMainScreen: true });
 });
 

@@ -31,3 +31,10 @@ export async function editNotes(page: Page, item: Item, notes: string) {
   await page.getByRole('button', { name: 'Save changes' }).click();
   await expect(page).toHaveURL(`/stamps/${item.id}`);
 }
+
+export async function waitForPhotos(page: Page, minimumCount: number) {
+  const photos = page.getByTestId('collection-list').locator('img');
+  await expect
+    .poll(() => photos.evaluateAll((images) => images.filter((image) => image.naturalWidth).length))
+    .toBeGreaterThanOrEqual(minimumCount);
+}
