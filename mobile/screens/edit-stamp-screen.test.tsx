@@ -8,14 +8,13 @@ import { renderWithCollection } from '@/test/render-collection';
 
 import { EditStampScreen } from './edit-stamp-screen';
 
-const EDIT_URL = '/stamps/item-1/edit';
-const item = buildItem({ id: 'item-1' });
+const item = buildItem();
 
 function renderEditScreen(options = {}) {
   return renderWithCollection(<EditStampScreen />, {
     items: [item],
     route: 'stamps/[itemId]/edit',
-    url: EDIT_URL,
+    url: `/stamps/${item.id}/edit`,
     ...options,
   });
 }

@@ -7,8 +7,8 @@ import { pressButton } from '@/test/press-button';
 import { getCurrentUrl } from '@/test/render';
 import { renderStampDetail } from '@/test/render-stamp-detail';
 
-const REFRESH_URL = '/items/item-1/refresh';
-const item = buildItem({ id: 'item-1' });
+const item = buildItem();
+const REFRESH_URL = `/items/${item.id}/refresh`;
 
 function mockOutcome(outcome: RefreshOutcome) {
   apiMock.onPost(REFRESH_URL).reply(200, { outcome, item });

@@ -6,7 +6,7 @@ import { pressButton } from '@/test/press-button';
 import { getCurrentUrl, returnToForeground } from '@/test/render';
 import { renderStampDetail } from '@/test/render-stamp-detail';
 
-const item = buildItem({ id: 'item-1', scan_id: 'scan-1', quantity: 3, notes: 'Album 2, page 7' });
+const item = buildItem({ quantity: 3, notes: 'Album 2, page 7' });
 
 it('shows the value of all copies', async () => {
   await renderStampDetail(item);
@@ -51,10 +51,10 @@ it('shows the offline banner without a connection', async () => {
 });
 
 it.each([
-  { name: 'Edit', expectedUrl: '/stamps/item-1/edit' },
-  { name: 'See similar listings', expectedUrl: '/listings/scan-1?condition=used' },
-  { name: 'Ask about this stamp', expectedUrl: '/threads/new?itemId=item-1' },
-])('opens $expectedUrl from $name', async ({ name, expectedUrl }) => {
+  { name: 'Edit', expectedUrl: `/stamps/${item.id}/edit` },
+  { name: 'See similar listings', expectedUrl: `/listings/${item.scan_id}?condition=used` },
+  { name: 'Ask about this stamp', expectedUrl: `/threads/new?itemId=${item.id}` },
+])('navigates from $name', async ({ name, expectedUrl }) => {
   await renderStampDetail(item);
 
   await pressButton(name);
