@@ -53,6 +53,10 @@ function SavedStamp({ item, onDelete }: { item: Item; onDelete: () => void }): R
   const { refreshItem, isRefreshing, outcome, error } = useRefreshItem(item.id);
   useItemRefreshToast(item, outcome, error);
 
+  function startRefresh(): void {
+    void refreshItem();
+  }
+
   function openEditForm(): void {
     router.navigate(`/stamps/${item.id}/edit`);
   }
@@ -62,10 +66,10 @@ function SavedStamp({ item, onDelete }: { item: Item; onDelete: () => void }): R
       <OfflineBanner />
       <SyncNotices itemId={item.id} />
       <StampOverview item={item} />
-      <StaleValueBanner item={item} isRefreshing={isRefreshing} onRefresh={refreshItem} />
+      <StaleValueBanner item={item} isRefreshing={isRefreshing} onRefresh={startRefresh} />
       <ValueCard
         state={getItemEstimateState(item, { isRefreshing, outcome, isOnline })}
-        onRetry={refreshItem}
+        onRetry={startRefresh}
       />
       <PriceHistorySection itemId={item.id} />
       <ListGroup>
@@ -75,7 +79,7 @@ function SavedStamp({ item, onDelete }: { item: Item; onDelete: () => void }): R
           subtitle={isOnline ? undefined : 'Needs a connection'}
           disabled={!isOnline}
           isLoading={isRefreshing}
-          onPress={refreshItem}
+          onPress={startRefresh}
         />
         <ListRow
           icon="pricetags-outline"
