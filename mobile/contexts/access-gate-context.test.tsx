@@ -5,6 +5,7 @@ import { useAccessGate } from '@/contexts/access-gate-context';
 import { retryScan } from '@/services/api/generated';
 import { apiMock, buildErrorBody, getRequestBodies } from '@/test/api-mock';
 import { buildAccount, buildSubscription } from '@/test/builders/account';
+import { pressButton } from '@/test/press-button';
 import { getCurrentUrl, renderWithProviders } from '@/test/render';
 
 const onResult = jest.fn();
@@ -14,10 +15,6 @@ function GatedAction({ needsConsent = true }) {
   return (
     <Button label="Identify" onPress={() => void requestAccess({ needsConsent }).then(onResult)} />
   );
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function expectResult(expected) {

@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CodeForm } from '@/components/sign-in/code-form';
@@ -6,15 +6,16 @@ import { BackHeader, TitleHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { CODE_LENGTH, extractCode, parseLinkEmail } from '@/lib/sign-in-input';
+import { NotFoundScreen } from '@/screens/not-found-screen';
 
 /** Code entry. Welcome opens it with `email`; the mailed link adds `code`. */
 export function SignInScreen(): ReactElement {
-  const params = useLocalSearchParams<{ email?: string; code?: string }>();
+  const params = useLocalSearchParams();
   if (!params.email) {
-    return <Redirect href="/welcome" />;
+    return <NotFoundScreen />;
   }
-  const email = parseLinkEmail(params.email);
-  const linkCode = extractCode(params.code ?? '');
+  const email = parseLinkEmail(String(params.email));
+  const linkCode = extractCode(String(params.code ?? ''));
 
   return (
     <Screen header={<BackHeader onBack={() => router.dismissTo('/welcome')} />}>

@@ -2,10 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { API_URL } from './environment';
 
-/** Answers the API requests that match the glob `pathPattern` with status 500. */
-export function failRequests(page: Page, pathPattern: string) {
+/** Answers the API requests that match the glob `pathPattern` with an error. */
+export function failRequests(
+  page: Page,
+  pathPattern: string,
+  status = 500,
+  code = 'internal_error',
+) {
   return page.route(API_URL + pathPattern, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'simulated failure' } }),
+    route.fulfill({ status, json: { code, message: 'simulated failure' } }),
   );
 }
 

@@ -1,0 +1,1 @@
+export { DevMenuScreen as default } from '@/dev/dev-menu-screen';

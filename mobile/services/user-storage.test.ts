@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+import { UserStorage } from '@/services/user-storage';
+
+const storage = new UserStorage('user-1');
+const otherStorage = new UserStorage('user-10');
+
+it('reads the value that was written', async () => {
+  await storage.write('cursor', 7);
+
+  expect(await storage.read('cursor', z.number())).toBe(7);
+});
+
+it("does not read another user's entry", async () => {
+  await otherStorage.write('cursor', 7);
+
+  expect(await storage.read('cursor', z.number())).toBeNull();
+});
+
+it.each([
+  ['is not JSON', '{"version":1,'],
+  ['has another format version', '{"version":2,"value":7}'],
+  ['fails the schema', '{"version":1,"value":"7"}'],
+])('reads null when the entry %s', async (_description, json) => {
+  await AsyncStorage.setItem('users/user-1/cursor', json);
+
+  expect(await storage.read('cursor', z.number())).toBeNull();
+});
+
+it('reads the entries under a prefix and reports the invalid keys', async () => {
+  await storage.writeMany([
+    ['items/a', 1],
+    ['items/b', 'text'],
+    ['edits/a', 3],
+  ]);
+
+  expect(await storage.readAll('items/', z.number())).toEqual({
+    values: [1],
+    invalidKeys: ['items/b'],
+  });
+});
+
+it("removes all of one user's entries and none of another's", async () => {
+  await storage.write('cursor', 1);
+  await otherStorage.write('cursor', 2);
+
+  await storage.removeAll();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual(['users/user-10/cursor']);
+});
