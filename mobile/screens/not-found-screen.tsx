@@ -14,7 +14,7 @@ export function NotFoundScreen(): ReactElement {
     <Screen>
       <StateView
         icon="help"
-        title="Nothing at this address"
+        title="Address unknown"
         message="The link may be incomplete or out of date."
         action={{
           label: 'Back to Perfora',

@@ -9,7 +9,6 @@ import { BenefitList } from '@/components/paywall/benefit-list';
 import { CheckoutBanner } from '@/components/paywall/checkout-banner';
 import { PlanList, PlanListSkeleton } from '@/components/paywall/plan-list';
 import { Button } from '@/components/ui/button';
-import { TitleHeader } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { StateView } from '@/components/ui/state-view';
@@ -22,6 +21,7 @@ import { useServices } from '@/contexts/services-context';
 import { useSession, useSubscription } from '@/contexts/session-context';
 import { useCheckout } from '@/hooks/use-checkout';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { describeRenewalTerms, sortOffers } from '@/lib/plans';
 import type { Plan } from '@/services/api/generated';
 
@@ -52,6 +52,7 @@ export function PaywallScreen(): ReactElement {
   const { billing } = useServices();
   const isOnline = useIsOnline();
   const goBack = useGoBack();
+  const isNarrowScreen = useIsNarrowScreen();
   const checkout = useCheckout();
   const plans = useQuery({
     queryKey: ['plans'],
@@ -101,7 +102,9 @@ export function PaywallScreen(): ReactElement {
 
   return (
     <Screen header={header} footer={footer}>
-      <TitleHeader title="Identify and value all your stamps." />
+      <Text variant={isNarrowScreen ? 'sectionTitle' : 'screenTitle'} accessibilityRole="header">
+        Identify and value all your stamps.
+      </Text>
       <BenefitList />
       {plans.isPending && <PlanListSkeleton />}
       {selectedOffer && (

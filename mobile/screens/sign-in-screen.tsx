@@ -1,15 +1,23 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CodeForm } from '@/components/sign-in/code-form';
-import { BackHeader, TitleHeader } from '@/components/ui/headers';
+import { BackHeader } from '@/components/ui/headers';
+import { Icon } from '@/components/ui/icon';
+import { Rosette } from '@/components/ui/rosette';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { CODE_LENGTH, extractCode, parseLinkEmail } from '@/lib/sign-in-input';
+import { sizes, spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
+import { extractCode, parseLinkEmail } from '@/lib/sign-in-input';
 import { NotFoundScreen } from '@/screens/not-found-screen';
+
+const ROSETTE_SIZE = 96;
 
 /** Code entry. Welcome opens it with `email`; the mailed link adds `code`. */
 export function SignInScreen(): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
   const params = useLocalSearchParams();
   if (!params.email) {
     return <NotFoundScreen />;
@@ -19,13 +27,26 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen header={<BackHeader onBack={() => router.dismissTo('/welcome')} />}>
-      <TitleHeader overline="Sign in" title="Check your email" />
-      <Text color="textSecondary">
-        Open the link we sent to <Text variant="bodyStrong">{email}</Text>, or enter its{' '}
-        {CODE_LENGTH}-digit code here.
-      </Text>
+      <View style={styles.introduction}>
+        {!isNarrowScreen && (
+          <Rosette size={ROSETTE_SIZE}>
+            <Icon name="mail-open-outline" size={sizes.iconLarge} />
+          </Rosette>
+        )}
+        <Text variant="stampTitle" align="center" accessibilityRole="header">
+          Check your email
+        </Text>
+        <Text color="textSecondary" align="center">
+          Open the link or enter the code sent to{'\n'}
+          <Text variant="bodyStrong">{email}</Text>
+        </Text>
+      </View>
       {/* The key restarts the form when a link arrives while this screen is open. */}
       <CodeForm key={`${email}:${linkCode}`} email={email} linkCode={linkCode} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xs },
+});

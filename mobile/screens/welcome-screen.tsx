@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandOverline } from '@/components/app/brand-overline';
@@ -7,22 +8,29 @@ import { AppleSignInButton } from '@/components/sign-in/apple-sign-in-button';
 import { EmailForm } from '@/components/sign-in/email-form';
 import { WelcomeArtwork } from '@/components/sign-in/welcome-artwork';
 import { Banner } from '@/components/ui/banner';
-import { TitleHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/session-context';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 export function WelcomeScreen(): ReactElement {
   const { status } = useSession();
+  const isNarrowScreen = useIsNarrowScreen();
   const insets = useSafeAreaInsets();
 
   return (
     <Screen contentStyle={{ paddingBottom: insets.bottom }}>
       <WelcomeArtwork />
       <BrandOverline label="Perfora" />
-      <TitleHeader
-        title="Know what your stamps are worth."
-        subtitle="Photograph a stamp to identify it and see today’s asking prices. Subscription required."
-      />
+      <View style={styles.introduction}>
+        <Text variant={isNarrowScreen ? 'stampTitle' : 'screenTitle'} accessibilityRole="header">
+          Know what your stamps are worth.
+        </Text>
+        <Text color="textSecondary">
+          Photograph a stamp to identify it and see today’s asking prices. Subscription required.
+        </Text>
+      </View>
       {status === 'expired' && (
         <Banner
           message="You’ve been signed out"
@@ -35,3 +43,7 @@ export function WelcomeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs, paddingBottom: spacing.xxs },
+});

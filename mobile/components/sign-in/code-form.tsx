@@ -9,6 +9,7 @@ import { TextButton } from '@/components/ui/text-button';
 import { useSession } from '@/contexts/session-context';
 import { useCountdown } from '@/hooks/use-countdown';
 import { CODE_LENGTH } from '@/lib/sign-in-input';
+import { formatCount } from '@/lib/stamp-text';
 import { hasErrorCode } from '@/services/api/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { requestMagicCode } from '@/services/api/generated';
@@ -63,6 +64,8 @@ export function CodeForm({ email, linkCode }: CodeFormProps): ReactElement {
     'code_expired',
     'code_attempt_limit_reached',
   );
+  const isCodeRejected = needsNewCode || hasErrorCode(verification.error, 'invalid_code');
+  const requestError = (isCodeRejected ? null : verification.error) ?? resend.error;
   const resendAction: Action = {
     label: 'Send a new code',
     isLoading: resend.isPending,
@@ -74,9 +77,9 @@ export function CodeForm({ email, linkCode }: CodeFormProps): ReactElement {
       <CodeInput
         code={code}
         onChangeCode={changeCode}
-        error={verification.isError ? getErrorMessage(verification.error) : undefined}
+        error={isCodeRejected ? getErrorMessage(verification.error) : undefined}
       />
-      {resend.isError && <Banner tone="error" message={getErrorMessage(resend.error)} />}
+      {requestError && <Banner tone="error" message={getErrorMessage(requestError)} />}
       {resend.isSuccess && verification.isIdle && (
         <Banner tone="success" message="New code sent" detail="Earlier codes no longer work." />
       )}
@@ -92,7 +95,8 @@ export function CodeForm({ email, linkCode }: CodeFormProps): ReactElement {
           />
           {remainingSeconds > 0 ? (
             <Text variant="caption" align="center">
-              No email? Check your spam folder, or send a new code in {remainingSeconds} s.
+              No email? Check your spam folder.{'\n'}You can send a new code in{' '}
+              {formatCount(remainingSeconds, 'second')}.
             </Text>
           ) : (
             <TextButton {...resendAction} />

@@ -61,7 +61,7 @@ test('Welcome after the session has expired', async ({ page }) => {
 
 test('unknown link', async ({ page }) => {
   await page.goto('/unknown/route');
-  await captureWithText(page, 'not-found', /Nothing at this address/);
+  await captureWithText(page, 'not-found', /Address unknown/);
 });
 
 test('render error', async ({ page, user }) => {

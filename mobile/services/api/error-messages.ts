@@ -16,10 +16,10 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
 
   unauthorized: 'You’ve been signed out. Sign in again to continue.',
   invalid_email: 'Enter an email address like name@example.com.',
-  invalid_code: 'That code isn’t right. Check the newest email and try again.',
-  code_expired: 'That code has expired or was already used. Send a new one.',
+  invalid_code: 'That code isn’t right. Check the newest email.',
+  code_expired: 'That code has expired or was already used.',
   code_attempt_limit_reached: 'Too many wrong tries for this code. Send a new one.',
-  sign_in_limit_reached: 'Too many sign-in emails were requested. Try again in an hour.',
+  sign_in_limit_reached: 'Too many sign-in emails. Try again in an hour.',
   mail_unavailable: 'We couldn’t send the email. Check the address and try again.',
   invalid_apple_token: 'Apple couldn’t confirm your sign-in. Try again, or use your email.',
   apple_unavailable: 'Sign in with Apple isn’t available right now. Use your email instead.',
