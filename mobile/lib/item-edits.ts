@@ -35,7 +35,7 @@ export function omitUnchangedFields(changes: ItemChanges, item: Item): ItemChang
   return filterChanges(changes, (field) => changes[field] !== item[field]);
 }
 
-export function hasIdentifyingChange(changes: ItemChanges): boolean {
+export function hasIdentifyingChange(changes: { [Field in keyof ItemChanges]?: unknown }): boolean {
   return IDENTIFYING_FIELDS.some((field) => field in changes);
 }
 

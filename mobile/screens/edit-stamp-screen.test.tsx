@@ -59,6 +59,22 @@ it('sends a changed condition', async () => {
   expect(await waitForSentChanges()).toEqual({ condition: 'mint' });
 });
 
+it('previews the value of the new quantity', async () => {
+  await renderEditScreen();
+
+  await enterText('Quantity', '3');
+
+  expect(screen.getByText('$12.00')).toBeOnTheScreen();
+});
+
+it('previews no value for another condition', async () => {
+  await renderEditScreen();
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Mint' }));
+
+  expect(screen.queryByTestId('value-preview')).not.toBeOnTheScreen();
+});
+
 it('closes after saving', async () => {
   await renderEditScreen();
   await enterText('Notes', 'Album 2');

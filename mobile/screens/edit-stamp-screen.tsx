@@ -14,10 +14,11 @@ import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
 import { BackHeader, SectionHeader, TitleHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { ValuePreview } from '@/components/valuation/value-preview';
 import { useCollectionActions, useCollectionItem } from '@/contexts/collection-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useGoBack } from '@/hooks/use-go-back';
-import { filterChanges, type ItemChanges } from '@/lib/item-edits';
+import { filterChanges, hasIdentifyingChange, type ItemChanges } from '@/lib/item-edits';
 import { buildStampFormValues, editableItemSchema } from '@/lib/stamp-schema';
 import type { Item } from '@/services/api/generated';
 
@@ -44,13 +45,14 @@ interface EditStampFormProps {
 function EditStampForm({ initialItem, isDeleted }: EditStampFormProps): ReactElement {
   const { editItem, restoreItem } = useCollectionActions();
   const goBack = useGoBack();
-  const { title, condition, quantity, notes } = initialItem;
+  const { title, condition, quantity, notes, estimate } = initialItem;
   const form = useForm({
     resolver: zodResolver(editableItemSchema),
     mode: 'onTouched',
     defaultValues: { title, condition, quantity, notes, ...buildStampFormValues(initialItem) },
   });
-  const { isDirty, isSubmitSuccessful } = form.formState;
+  const { dirtyFields, isDirty, isSubmitSuccessful } = form.formState;
+  const isEstimateApplicable = estimate !== null && !hasIdentifyingChange(dirtyFields);
   const discardGuard = useDiscardGuard(isDirty && !isSubmitSuccessful);
 
   // Navigating in an effect lets the guard be released first.
@@ -91,7 +93,11 @@ function EditStampForm({ initialItem, isDeleted }: EditStampFormProps): ReactEle
         trailing={<StampPhoto imageKey={initialItem.image_key} />}
       />
       <FormProvider {...form}>
-        <ItemFields />
+        <ItemFields
+          valuePreview={
+            isEstimateApplicable && <ValuePreview state={{ status: 'priced', estimate }} />
+          }
+        />
         <SectionHeader title="Identification" />
         <StampFields />
       </FormProvider>

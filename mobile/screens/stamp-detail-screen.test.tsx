@@ -59,7 +59,7 @@ it.each([
 
   await pressButton(name);
 
-  expect(getCurrentUrl()).toContain(expectedUrl);
+  expect(getCurrentUrl()).toBe(expectedUrl);
 });
 
 describe('deleting', () => {

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { OfflineBanner } from '@/components/collection/offline-banner';
 import { SyncNotices } from '@/components/collection/sync-notices';
@@ -62,7 +63,13 @@ function SavedStamp({ item, onDelete }: { item: Item; onDelete: () => void }): R
   }
 
   return (
-    <Screen header={<BackHeader trailing={<TextButton label="Edit" onPress={openEditForm} />} />}>
+    <Screen
+      header={
+        <BackHeader
+          trailing={<TextButton label="Edit" onPress={openEditForm} style={styles.editButton} />}
+        />
+      }
+    >
       <OfflineBanner />
       <SyncNotices itemId={item.id} />
       <StampOverview item={item} />
@@ -84,9 +91,7 @@ function SavedStamp({ item, onDelete }: { item: Item; onDelete: () => void }): R
         <ListRow
           icon="pricetags-outline"
           title="See similar listings"
-          onPress={() =>
-            router.navigate(`/listings/${item.scan_id}?condition=${item.condition}&from=stamp`)
-          }
+          onPress={() => router.navigate(`/listings/${item.scan_id}?condition=${item.condition}`)}
         />
         <ListRow
           icon="chatbubble-ellipses-outline"
@@ -101,3 +106,7 @@ function SavedStamp({ item, onDelete }: { item: Item; onDelete: () => void }): R
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  editButton: { justifyContent: 'flex-end' },
+});

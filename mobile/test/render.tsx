@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 
 import { AppProviders } from '@/components/app/app-providers';
 import { ConsentSheet } from '@/components/app/consent-sheet';
-import { SheetProvider } from '@/components/ui/sheet';
+import { SheetProvider } from '@/components/ui/sheet-provider';
 import { AccessGateProvider } from '@/contexts/access-gate-context';
 import { ServicesContext } from '@/contexts/services-context';
 import { useSession } from '@/contexts/session-context';

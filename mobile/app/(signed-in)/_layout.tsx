@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ConsentSheet } from '@/components/app/consent-sheet';
 import { QueryProvider } from '@/components/app/query-provider';
-import { SheetProvider } from '@/components/ui/sheet';
+import { SheetProvider } from '@/components/ui/sheet-provider';
 import { AccessGateProvider } from '@/contexts/access-gate-context';
 import { CollectionProvider } from '@/contexts/collection-context';
 import { ScanQueueProvider } from '@/contexts/scan-queue-context';

@@ -65,7 +65,7 @@ export const ChartPlot = memo(function ChartPlot({
         <VictoryArea
           {...seriesProps}
           data={bandData}
-          style={{ data: { fill: colors.accentSecondaryTint } }}
+          style={{ data: { fill: colors.accentSecondaryTint, stroke: 'none' } }}
         />
       )}
       {singlePoint?.band && (
@@ -79,7 +79,10 @@ export const ChartPlot = memo(function ChartPlot({
         />
       )}
       {!singlePoint && hasAreaFill && (
-        <VictoryArea {...seriesProps} style={{ data: { fill: `url(#${gradientId})` } }} />
+        <VictoryArea
+          {...seriesProps}
+          style={{ data: { fill: `url(#${gradientId})`, stroke: 'none' } }}
+        />
       )}
       {!singlePoint && (
         <VictoryLine

@@ -4,12 +4,12 @@ import { FormProvider, useFormState, type UseFormReturn } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native';
 
 import { DuplicateNotice } from '@/components/result/duplicate-notice';
-import { ValuePreview } from '@/components/result/value-preview';
 import { ItemFields } from '@/components/stamp/item-fields';
 import { Banner } from '@/components/ui/banner';
 import { Button, type Action } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextButton } from '@/components/ui/text-button';
+import { ValuePreview } from '@/components/valuation/value-preview';
 import { spacing } from '@/constants/theme';
 import { useToast } from '@/contexts/toast-context';
 import { useSaveScan } from '@/hooks/use-save-scan';

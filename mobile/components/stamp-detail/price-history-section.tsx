@@ -21,7 +21,7 @@ import type { HistoryRange, ItemHistory } from '@/services/api/generated';
 
 const PLOT_HEIGHT = 124;
 const FALLBACK_HEIGHT = 208;
-const RANGE_SELECTOR_WIDTH = 156;
+const MIN_RANGE_SELECTOR_WIDTH = 140;
 
 export function PriceHistorySection({ itemId }: { itemId: string }): ReactElement {
   const styles = useStyles();
@@ -123,7 +123,7 @@ function Legend({ hasMarker }: { hasMarker: boolean }): ReactElement {
       {hasMarker && (
         <View style={styles.legendEntry}>
           <Diamond color="accentSecondary" />
-          <Text variant="small">Priced on a new basis</Text>
+          <Text variant="small">Not comparable with earlier prices</Text>
         </View>
       )}
     </View>
@@ -131,7 +131,7 @@ function Legend({ hasMarker }: { hasMarker: boolean }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  rangeSelector: { minWidth: RANGE_SELECTOR_WIDTH },
+  rangeSelector: { flexGrow: 1, minWidth: MIN_RANGE_SELECTOR_WIDTH },
   card: { gap: spacing.sm },
   footer: { gap: spacing.xxs },
   legend: {

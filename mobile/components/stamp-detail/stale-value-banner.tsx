@@ -29,7 +29,7 @@ export function StaleValueBanner({
     <Banner
       tone="warning"
       message="Out of date"
-      detail="This value is from before you changed the details."
+      detail="Priced before you changed the details."
       action={action}
     />
   ) : (

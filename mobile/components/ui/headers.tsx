@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
     marginLeft: -spacing.xs,
   },
   titleHeader: { gap: spacing.xxs, paddingTop: spacing.xxs },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   titleTrailing: { alignSelf: 'flex-end' },
 });

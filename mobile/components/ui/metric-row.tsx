@@ -7,8 +7,8 @@ import { useLayoutSize } from '@/hooks/use-layout-size';
 
 import { Text } from './text';
 
-/** Digits of the serif font are about half an em wide. */
-const VALUE_CHARACTER_WIDTH = typography.rowTitle.fontSize * 0.55;
+/** A digit of the serif font is about 0.55 em wide; the rest keeps values off the separators. */
+const VALUE_CHARACTER_WIDTH = typography.rowTitle.fontSize * 0.6;
 
 export interface Metric {
   label: string;

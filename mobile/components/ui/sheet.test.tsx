@@ -6,7 +6,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { pressButton } from '@/test/press-button';
 
 import { Button } from './button';
-import { Sheet, SheetProvider } from './sheet';
+import { Sheet } from './sheet';
+import { SheetProvider } from './sheet-provider';
 import { TextField } from './text-field';
 
 function NotesSheet({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
@@ -48,6 +49,12 @@ it('closes on Close', async () => {
   await pressButton('Close');
 
   await expectSheetToClose();
+});
+
+it('hides the screen behind it from screen readers', async () => {
+  await openSheet();
+
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
 });
 
 it('opens again after closing', async () => {

@@ -3,7 +3,6 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {
   useCallback,
@@ -17,15 +16,15 @@ import {
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
 import { DiscardChangesDialog } from './discard-changes-dialog';
 import { IconButton } from './icon-button';
+import { SheetBackground, SheetContainer, SheetHandle } from './sheet-parts';
+import { useSheetFocusTrap } from './sheet-provider';
 import { Text } from './text';
 import { IsInSheetContext } from './text-input';
-
-export { BottomSheetModalProvider as SheetProvider } from '@gorhom/bottom-sheet';
 
 const OPEN_INDEX = 0;
 const CLOSED_INDEX = -1;
@@ -58,6 +57,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useSheetFocusTrap(isOpen);
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -165,49 +165,8 @@ export function Sheet({
   );
 }
 
-/** Keeps VoiceOver's focus inside the sheet. */
-function SheetContainer({ children }: { children?: ReactNode }): ReactElement {
-  return (
-    <View accessibilityViewIsModal style={useStyles().container}>
-      {children}
-    </View>
-  );
-}
-
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function SheetHandle(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.handle}>
-      <View style={styles.handleIndicator} />
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
-  background: {
-    // Moves the side and bottom borders off screen.
-    marginHorizontal: -sizes.border,
-    marginBottom: -sizes.border,
-    borderWidth: sizes.border,
-    borderColor: colors.borderStrong,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background,
-    pointerEvents: 'none',
-  },
-  handle: { alignItems: 'center', paddingVertical: spacing.sm },
-  handleIndicator: {
-    width: 36,
-    height: spacing.xxs,
-    borderRadius: radii.full,
-    backgroundColor: colors.borderStrong,
-  },
   content: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

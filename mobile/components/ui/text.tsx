@@ -7,6 +7,8 @@ import { useTheme } from '@/contexts/theme-context';
 export const MAX_FONT_SCALE = 2;
 /** Titles stop scaling at this size, so that a word still fits on one line. */
 const MAX_FONT_SIZE = 56;
+/** A longer amount would reach the edges of a value panel, so it starts one size smaller. */
+const MAX_FULL_SIZE_AMOUNT_LENGTH = 10;
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   overline: 'accent',
@@ -31,7 +33,14 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const variantStyle = typography[variant];
+  const { children } = textProps;
+  const isLongAmount =
+    variant === 'amount' &&
+    typeof children === 'string' &&
+    children.length > MAX_FULL_SIZE_AMOUNT_LENGTH;
+  const variantStyle = isLongAmount
+    ? { ...typography.amount, fontSize: typography.screenTitle.fontSize }
+    : typography[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / variantStyle.fontSize)}
