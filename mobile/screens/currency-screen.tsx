@@ -6,6 +6,7 @@ import { CurrencyList } from '@/components/settings/currency-list';
 import { Banner } from '@/components/ui/banner';
 import { BackHeader, TitleHeader } from '@/components/ui/headers';
 import { ListGroup } from '@/components/ui/list-group';
+import { RequestErrorView } from '@/components/ui/request-error-view';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
@@ -14,7 +15,6 @@ import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/contexts/connectivity-context';
 import { useAccount } from '@/contexts/session-context';
 import { searchCurrencies } from '@/lib/currencies';
-import { getErrorMessage } from '@/services/api/error-messages';
 import { listCurrencies } from '@/services/api/generated';
 
 const SKELETON_ROW_COUNT = 8;
@@ -34,13 +34,11 @@ function CurrencyResults({ searchText }: { searchText: string }): ReactElement {
 
   if (isOnline && !codes) {
     return error ? (
-      <StateView
+      <RequestErrorView
         isCompact
-        tone="error"
-        icon="alert-circle-outline"
         title="Couldn’t load the currencies"
-        message={getErrorMessage(error)}
-        action={{ label: 'Try again', onPress: () => void refetch() }}
+        error={error}
+        onRetry={refetch}
       />
     ) : (
       <SkeletonGroup label="Loading currencies">

@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ItemRowSkeleton } from '@/components/collection/collection-skeleton';
 import { BatchStatus } from '@/components/scan/batch-status';
@@ -15,6 +16,26 @@ import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/contexts/connectivity-context';
 import { useScanQueueActions, useScanState } from '@/contexts/scan-queue-context';
 import { useGoBack } from '@/hooks/use-go-back';
+
+function ListHeader(): ReactElement {
+  const isOnline = useIsOnline();
+  const { syncScans } = useScanQueueActions();
+  const hasSyncFailed = useScanState((state) => state.syncStatus === 'failed');
+  return (
+    <View style={styles.header}>
+      <TitleHeader overline="Not saved yet" title="Recent scans" />
+      <ScanStorageBanner />
+      {isOnline && hasSyncFailed && (
+        <Banner
+          tone="error"
+          message="Scans from your other devices couldn’t be loaded."
+          action={{ label: 'Try again', onPress: syncScans }}
+        />
+      )}
+      <BatchStatus />
+    </View>
+  );
+}
 
 function EmptyList({ isLoading }: { isLoading: boolean }): ReactElement {
   const goBack = useGoBack();
@@ -50,28 +71,26 @@ export function RecentScansScreen(): ReactElement {
     setScanIdToDiscard(null);
   }
 
+  const hasScans = scans.length > 0;
   return (
-    <Screen header={<BackHeader />} isScrollable={false} hasGutter={false}>
-      <FlatList
-        data={scans}
-        renderItem={({ item }) => <RecentScanRow scan={item} onDiscardPress={setScanIdToDiscard} />}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <TitleHeader overline="Not saved yet" title="Recent scans" />
-            <ScanStorageBanner />
-            {isOnline && syncStatus === 'failed' && (
-              <Banner
-                tone="error"
-                message="Scans from your other devices couldn’t be loaded."
-                action={{ label: 'Try again', onPress: syncScans }}
-              />
-            )}
-            <BatchStatus />
-          </View>
-        }
-        ListEmptyComponent={<EmptyList isLoading={isOnline && syncStatus === 'pending'} />}
-        contentContainerStyle={styles.list}
-      />
+    <Screen header={<BackHeader />} isScrollable={!hasScans} hasGutter={!hasScans}>
+      {hasScans ? (
+        <FlashList
+          data={scans}
+          keyExtractor={(scan) => scan.id}
+          renderItem={({ item }) => (
+            <RecentScanRow scan={item} onDiscardPress={setScanIdToDiscard} />
+          )}
+          ListHeaderComponent={ListHeader}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <>
+          <ListHeader />
+          <EmptyList isLoading={isOnline && syncStatus === 'pending'} />
+        </>
+      )}
       <ConfirmDialog
         isOpen={scanIdToDiscard !== null}
         title="Discard this scan?"
@@ -86,7 +105,7 @@ export function RecentScansScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
   skeleton: { gap: spacing.xs },
 });
