@@ -1,7 +1,7 @@
 //! Turns an identified scan into an item.
 
 use chrono::{SubsecRound, Utc};
-use diesel::prelude::*;
+use diesel::{dsl::exists, prelude::*};
 use diesel_async::{AsyncConnection, RunQueryDsl};
 use uuid::Uuid;
 
@@ -14,7 +14,7 @@ use crate::{
     error::{ApiError, ErrorCode},
     events::Event,
     scans::{lock_scan, mark_scan_saved},
-    schema::collection_items,
+    schema::{collection_items, scans, value_estimates},
     stamps::StampDetails,
     state::AppState,
     users::{User, increment_sync_version, lock_user},
@@ -72,7 +72,8 @@ async fn insert_item(
         &new_item.notes,
     )?;
     check_item_limit(connection, user.id).await?;
-    let estimate = load_displayed_estimate(connection, new_item, &candidate.details).await?;
+    let estimate =
+        load_displayed_estimate(connection, user.id, new_item, &candidate.details).await?;
     let value = match &estimate {
         Some(estimate) => ItemValue::new_baseline(estimate),
         None => ItemValue::new_unpriced(&user.currency),
@@ -105,6 +106,7 @@ async fn insert_item(
 
 async fn load_displayed_estimate(
     connection: &mut Connection,
+    user_id: Uuid,
     new_item: &NewItem,
     details: &StampDetails,
 ) -> Result<Option<EstimateRow>, ApiError> {
@@ -113,6 +115,9 @@ async fn load_displayed_estimate(
     };
     match find_scan_estimate(connection, new_item.scan_id, details, estimate_id).await? {
         Some(estimate) if estimate.condition == new_item.condition => Ok(Some(estimate)),
+        _ if is_estimate_of_other_user(connection, user_id, estimate_id).await? => {
+            Err(ApiError::not_found("estimate", estimate_id))
+        }
         _ => Err(ApiError::new(
             ErrorCode::EstimateMismatch,
             format!(
@@ -122,6 +127,20 @@ async fn load_displayed_estimate(
             ),
         )),
     }
+}
+
+async fn is_estimate_of_other_user(
+    connection: &mut Connection,
+    user_id: Uuid,
+    estimate_id: Uuid,
+) -> QueryResult<bool> {
+    let estimate = value_estimates::table
+        .find(estimate_id)
+        .inner_join(scans::table)
+        .filter(scans::user_id.ne(user_id));
+    diesel::select(exists(estimate))
+        .get_result(connection)
+        .await
 }
 
 /// Fails unless the user may have one more item. Call with the user's row locked.
