@@ -1,6 +1,7 @@
 use std::{sync::Mutex, time::Duration};
 
 use perfora_server::providers::ProviderError;
+use tokio::sync::{RwLock, RwLockWriteGuard};
 
 type Handler<Input, Output> = Box<dyn Fn(&Input) -> Result<Output, ProviderError> + Send>;
 
@@ -8,6 +9,7 @@ type Handler<Input, Output> = Box<dyn Fn(&Input) -> Result<Output, ProviderError
 pub struct Stub<Input, Output> {
     handler: Mutex<Handler<Input, Output>>,
     delay: Mutex<Duration>,
+    pause: RwLock<()>,
     calls: Mutex<Vec<Input>>,
 }
 
@@ -16,6 +18,7 @@ impl<Input: Clone, Output: Clone + Send + 'static> Stub<Input, Output> {
         Self {
             handler: Mutex::new(Box::new(move |_| Ok(output.clone()))),
             delay: Mutex::default(),
+            pause: RwLock::default(),
             calls: Mutex::default(),
         }
     }
@@ -39,6 +42,11 @@ impl<Input: Clone, Output: Clone + Send + 'static> Stub<Input, Output> {
         *self.delay.lock().unwrap() = delay;
     }
 
+    /// Calls are recorded, but return only after the guard is dropped.
+    pub async fn pause_responses(&self) -> RwLockWriteGuard<'_, ()> {
+        self.pause.write().await
+    }
+
     pub fn get_calls(&self) -> Vec<Input> {
         self.calls.lock().unwrap().clone()
     }
@@ -52,6 +60,7 @@ impl<Input: Clone, Output: Clone + Send + 'static> Stub<Input, Output> {
         let delay = *self.delay.lock().unwrap();
         self.calls.lock().unwrap().push(input);
         tokio::time::sleep(delay).await;
+        drop(self.pause.read().await);
         result
     }
 }

@@ -3,9 +3,15 @@
 mod app;
 mod chat;
 mod client;
+mod collection;
+mod item_fixtures;
+mod items;
+mod market;
 mod postgres_server;
 mod scans;
 
 pub use app::*;
 pub use client::*;
+pub use item_fixtures::*;
+pub use items::*;
 pub use scans::*;

@@ -1,0 +1,6 @@
+mod deletion;
+mod editing;
+mod limit;
+mod outdated_values;
+mod saving;
+mod sync;
