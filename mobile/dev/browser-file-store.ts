@@ -64,4 +64,7 @@ export const browserFileStore: FileStore = {
   async deleteDirectory(directory) {
     await Promise.all((await listPaths(directory)).map(deleteFile));
   },
+
+  // A browser keeps the camera's and the picker's output in memory.
+  async deleteCacheFile() {},
 };

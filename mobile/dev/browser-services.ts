@@ -39,4 +39,10 @@ export function installBrowserPolyfills(): void {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
+
+  // expo-camera mirrors the preview of a webcam that reports no direction, which reverses lettering.
+  const { getSettings } = MediaStreamTrack.prototype;
+  MediaStreamTrack.prototype.getSettings = function () {
+    return { facingMode: 'environment', ...getSettings.call(this) };
+  };
 }

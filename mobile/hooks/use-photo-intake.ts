@@ -86,7 +86,8 @@ export function usePhotoIntake(): PhotoIntake {
           setReviewedScan(scanIds[0] ?? null);
         } else if (scanIds.length > 0) {
           router.navigate('/recent');
-          identifyScans(scanIds);
+          // Recent lists the newest scan first, so this identifies from the top down.
+          identifyScans(scanIds.reverse());
         }
       }),
   };

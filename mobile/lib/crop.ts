@@ -12,7 +12,9 @@ import {
   type Size,
 } from '@/lib/geometry';
 
-export const MAX_PHOTO_EDGE = 1600;
+const MAX_PHOTO_EDGE = 1600;
+/** The smallest selection, in points, at which the corner handles remain separately draggable. */
+export const MIN_SELECTION_SIDE = sizes.touchTarget;
 
 export interface Crop {
   /** In whole pixels of the original photo, before `rotation` is applied. */
@@ -56,55 +58,6 @@ export function calculateOutputSize(size: Size): Size {
   const scale = Math.min(1, MAX_PHOTO_EDGE / Math.max(size.width, size.height));
   const { width, height } = scaleSize(size, scale);
   return { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
-}
-
-export interface CropLayout {
-  /** Points per pixel of the original photo. */
-  scale: number;
-  /** Bounds of the photo view before it is rotated about its centre. */
-  photo: Rectangle;
-  selection: Rectangle;
-}
-
-/** Fits the rotated photo into the editor, leaving `padding` on each side for the handles. */
-export function calculateCropLayout(
-  crop: Crop,
-  photoSize: Size,
-  editorSize: Size,
-  padding: number,
-): CropLayout {
-  const rotatedSize = rotateSize(photoSize, crop.rotation);
-  const scale = Math.min(
-    (editorSize.width - 2 * padding) / rotatedSize.width,
-    (editorSize.height - 2 * padding) / rotatedSize.height,
-  );
-  const center = getCenter(editorSize);
-  const origin = centerRectangle(scaleSize(rotatedSize, scale), center);
-  const region = rotateRectangle(crop.region, photoSize, crop.rotation);
-  return {
-    scale,
-    photo: centerRectangle(scaleSize(photoSize, scale), center),
-    selection: {
-      x: origin.x + region.x * scale,
-      y: origin.y + region.y * scale,
-      ...scaleSize(region, scale),
-    },
-  };
-}
-
-/** The smallest selection, in points, at which the corner handles remain separately draggable. */
-export const MIN_SELECTION_SIDE = sizes.touchTarget;
-
-export function calculateHandleBounds(handle: CropHandle, selection: Rectangle): Rectangle {
-  if (handle === 'area') return selection;
-  const direction = CORNER_DIRECTIONS[handle];
-  return centerRectangle(
-    { width: sizes.touchTarget, height: sizes.touchTarget },
-    {
-      x: selection.x + (direction.x > 0 ? selection.width : 0),
-      y: selection.y + (direction.y > 0 ? selection.height : 0),
-    },
-  );
 }
 
 /** The crop's size and position on the rotated photo, for screen readers. */

@@ -50,6 +50,22 @@ export function rotateRectangle(
   return { ...origins[rotation], ...rotateSize(rectangle, rotation) };
 }
 
+/** Returns `start` at a `progress` of 0 and `end` at 1. */
+export function interpolateRectangle(
+  start: Rectangle,
+  end: Rectangle,
+  progress: number,
+): Rectangle {
+  const interpolateField = (field: keyof Rectangle): number =>
+    start[field] * (1 - progress) + end[field] * progress;
+  return {
+    x: interpolateField('x'),
+    y: interpolateField('y'),
+    width: interpolateField('width'),
+    height: interpolateField('height'),
+  };
+}
+
 interface AbsoluteLayout extends Size {
   position: 'absolute';
   left: number;

@@ -7,6 +7,8 @@ import { pressButton } from '@/test/press-button';
 import { getCurrentUrl } from '@/test/render';
 import { renderWithScans, setLayout } from '@/test/render-scans';
 
+jest.mock('@/hooks/use-animated-rectangle', () => ({ useAnimatedRectangle: (target) => target }));
+
 /** Shows the 3000 × 4000 original at 10 pixels per point. */
 async function renderCropScreen() {
   const result = await renderWithScans(<CropScreen />, {

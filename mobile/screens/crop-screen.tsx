@@ -55,7 +55,7 @@ function CropForm({ scanId, photo }: { scanId: string; photo: LocalPhoto }): Rea
         <Banner tone="error" message={describePhotoError(recrop.error)} />
       ) : (
         <Text variant="caption" align="center">
-          Drag the corners to just outside the perforations.
+          Crop to just outside the perforations.
         </Text>
       )}
       <View style={styles.tools}>

@@ -25,6 +25,8 @@ export interface FileStore {
   deleteFile(path: string): Promise<void>;
   /** Deletes recursively. Does nothing if there is no directory. */
   deleteDirectory(directory: string): Promise<void>;
+  /** Deletes the output of a native module. Does nothing if `uri` is outside the cache directory. */
+  deleteCacheFile(uri: string): Promise<void>;
 }
 
 function prepareDestination(path: string): File {
@@ -76,5 +78,11 @@ export const deviceFileStore: FileStore = {
 
   async deleteDirectory(path) {
     deleteIfExists(new Directory(Paths.document, path));
+  },
+
+  async deleteCacheFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) {
+      deleteIfExists(new File(uri));
+    }
   },
 };

@@ -23,6 +23,7 @@ export function createFakeFileStore() {
         .filter((name) => !name.includes('/')),
     ),
     deleteFile: jest.fn(async (path) => void files.delete(path)),
+    deleteCacheFile: jest.fn(async () => {}),
     deleteDirectory: jest.fn(async (directory) =>
       listPaths(directory).forEach((path) => files.delete(path)),
     ),

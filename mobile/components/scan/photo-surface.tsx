@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { radii, sizes } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-export const MIN_PHOTO_SURFACE_HEIGHT = 200;
+const MIN_HEIGHT = 200;
 
 /** The black frame of the camera and the crop editor. `onLayout` reports its children's bounds. */
 export function PhotoSurface({ children, ...viewProps }: Omit<ViewProps, 'style'>): ReactElement {
@@ -20,7 +20,7 @@ export function PhotoSurface({ children, ...viewProps }: Omit<ViewProps, 'style'
 const useStyles = createThemedStyles(({ colors }) => ({
   surface: {
     flex: 1,
-    minHeight: MIN_PHOTO_SURFACE_HEIGHT,
+    minHeight: MIN_HEIGHT,
     overflow: 'hidden',
     borderRadius: radii.sheet,
     backgroundColor: colors.photoBackground,

@@ -22,7 +22,7 @@ function ScanNotice({ scan }: { scan: ScanRecord }): ReactElement {
         tone="warning"
         icon="cloud-offline-outline"
         message={OFFLINE_MESSAGE}
-        detail="Your photo is kept in Recent until you’re back online."
+        detail="Your photo is kept in Recent."
       />
     );
   }

@@ -48,7 +48,7 @@ export function describeScan({ status, failure }: ScanRecord): ScanDescription {
     case 'draft':
       return {
         title: 'Not identified yet',
-        detail: 'Check that the whole stamp is sharp and in view.',
+        detail: 'Check that it’s sharp and fully in view.',
       };
     case 'queued':
       return { title: 'Waiting its turn…', detail: 'Photos are identified three at a time.' };

@@ -12,8 +12,10 @@ export class ScanPhotoStore {
     private readonly directory: string,
   ) {}
 
-  savePhoto(scanId: string, variant: ScanPhotoVariant, sourceUri: string): Promise<void> {
-    return this.fileStore.copyFile(sourceUri, this.buildPath(scanId, variant));
+  /** Deletes a source in the cache directory, where each scan would leave several megabytes. */
+  async savePhoto(scanId: string, variant: ScanPhotoVariant, sourceUri: string): Promise<void> {
+    await this.fileStore.copyFile(sourceUri, this.buildPath(scanId, variant));
+    await this.fileStore.deleteCacheFile(sourceUri).catch(() => undefined);
   }
 
   async resolveUri(scanId: string, variant: ScanPhotoVariant): Promise<string> {

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Crop } from '@/lib/crop';
 import { onImageSaved } from '@/test/fake-image-manipulator';
 import { FakeScanServer } from '@/test/fake-scan-server';
-import { startScanQueue } from '@/test/start-scan-queue';
+import { PHOTO_URI, startScanQueue } from '@/test/start-scan-queue';
 
 jest.useFakeTimers();
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
@@ -17,6 +17,15 @@ describe('adding a photo', () => {
 
     expect(await listPhotoFiles()).toEqual([`${scanId}.original`, `${scanId}.jpg`]);
     expect(server.uploads).toEqual([]);
+  });
+
+  it('leaves no copy in the cache directory', async () => {
+    const { services } = await startScanQueue();
+
+    expect(services.fileStore.deleteCacheFile.mock.calls).toEqual([
+      [PHOTO_URI],
+      ['file:///cache/cropped.jpg'],
+    ]);
   });
 
   it('keeps the draft in memory and reports a failed storage write', async () => {
@@ -181,7 +190,7 @@ it.each(['markSaved', 'discardScan'])('%s removes the scan and its photos', asyn
 it('stores nothing after it is stopped', async () => {
   const { queue, listPhotoFiles } = await startScanQueue({ draftCount: 0 });
 
-  const addition = queue.addPhoto('file:///cache/stamp.jpg');
+  const addition = queue.addPhoto(PHOTO_URI);
   queue.stop();
 
   await expect(addition).rejects.toThrow('scan store is closed');
