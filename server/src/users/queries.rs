@@ -63,7 +63,7 @@ pub async fn find_or_create_user_by_apple_subject(
     device: &DeviceSettings,
 ) -> QueryResult<User> {
     let linked_user = User::query().filter(users::apple_subject.eq(subject));
-    if let Some(user) = linked_user.clone().first(connection).await.optional()? {
+    if let Some(user) = linked_user.first(connection).await.optional()? {
         return Ok(user);
     }
     if let Some(email) = verified_email {

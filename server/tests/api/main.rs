@@ -8,10 +8,13 @@ pub mod support;
 
 mod account;
 mod auth;
+mod authorization;
 mod chat;
 mod collection;
 mod contract;
 mod events;
 mod items;
+mod migrations;
+mod production;
 mod scans;
 mod subscriptions;

@@ -28,6 +28,10 @@ impl TestClient {
         }
     }
 
+    pub fn with_base_url(self, base_url: &str) -> Self {
+        Self::new(base_url, self.session)
+    }
+
     pub fn user_id(&self) -> Uuid {
         self.session.as_ref().unwrap().account.id
     }

@@ -8,10 +8,12 @@ mod item_fixtures;
 mod items;
 mod market;
 mod postgres_server;
+mod production_server;
 mod scans;
 
 pub use app::*;
 pub use client::*;
 pub use item_fixtures::*;
 pub use items::*;
+pub use production_server::*;
 pub use scans::*;

@@ -1,1 +1,2 @@
+mod deletion;
 mod settings;

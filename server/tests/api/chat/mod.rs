@@ -1,5 +1,6 @@
 mod limit;
 mod messages;
+mod stamp_context;
 mod threads;
 
 use uuid::Uuid;
