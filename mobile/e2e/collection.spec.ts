@@ -7,8 +7,7 @@ import {
   waitForPhotos,
 } from './support/collection';
 import { expect, test } from './support/fixtures';
-import { importPhotos } from './support/scanning';
-import { getSamplePath } from './support/environment';
+import { getIdentifyButton, importPhotos } from './support/scanning';
 
 const NOTES = 'From Grandpa’s green album';
 
@@ -42,8 +41,8 @@ test('acceptance 7: offline viewing', async ({ page, user, device }) => {
   await waitForPhotos(page, 5);
 
   await page.getByRole('tab', { name: 'Scan' }).click();
-  await importPhotos(page, [getSamplePath()]);
-  await expect(page.getByRole('button', { name: 'Identify' })).toBeDisabled();
+  await importPhotos(page);
+  await expect(getIdentifyButton(page)).toBeDisabled();
 });
 
 test.describe('with one item', () => {

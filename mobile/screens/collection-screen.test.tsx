@@ -189,7 +189,7 @@ describe('state', () => {
   });
 
   it('offers to repeat a first download that failed', async () => {
-    apiMock.onGet('/items').replyOnce(500, buildErrorBody('internal'));
+    apiMock.onGet('/items').replyOnce(500, buildErrorBody('internal_error'));
     await renderCollection({ isCached: false });
     await screen.findByText('Couldn’t load your stamps');
 
@@ -212,7 +212,7 @@ describe('state', () => {
   });
 
   it('is the cached list under a warning when the server fails', async () => {
-    apiMock.onGet('/items').reply(503, buildErrorBody('internal'));
+    apiMock.onGet('/items').reply(503, buildErrorBody('internal_error'));
 
     await renderCollection();
 

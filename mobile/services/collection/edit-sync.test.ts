@@ -134,7 +134,7 @@ it.each([422, 500])('sends the edits of other items after a %d', async (status) 
 });
 
 it('defers the later edits of an item after a 500, so that they cannot supersede it', async () => {
-  device.api.updateItem.mockRejectedValueOnce(new ApiError('internal', 500));
+  device.api.updateItem.mockRejectedValueOnce(new ApiError('internal_error', 500));
   device.store.editItem(item.id, { notes: 'Hinged' });
   device.store.editItem(item.id, { quantity: 3 });
   await device.sync();
@@ -145,7 +145,7 @@ it('defers the later edits of an item after a 500, so that they cannot supersede
 });
 
 it('retries a failed sync after a delay', async () => {
-  device.api.updateItem.mockRejectedValueOnce(new ApiError('internal', 500));
+  device.api.updateItem.mockRejectedValueOnce(new ApiError('internal_error', 500));
   device.store.editItem(item.id, { notes: 'Hinged' });
   await device.sync();
 
@@ -176,7 +176,7 @@ describe('outdated value', () => {
   });
 
   it('is not reported before the edit is acknowledged', async () => {
-    device.api.updateItem.mockRejectedValueOnce(new ApiError('internal', 500));
+    device.api.updateItem.mockRejectedValueOnce(new ApiError('internal_error', 500));
     device.store.editItem(item.id, { condition: 'mint' });
 
     await device.sync();

@@ -113,7 +113,7 @@ describe('currency change', () => {
   });
 
   it('keeps the queue', async () => {
-    device.api.updateItem.mockRejectedValue(new ApiError('internal', 500));
+    device.api.updateItem.mockRejectedValue(new ApiError('internal_error', 500));
     device.store.editItem(item.id, { quantity: 2 });
     changeCurrencyToYen();
 
