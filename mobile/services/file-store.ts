@@ -19,7 +19,7 @@ export interface FileStore {
   writeText(path: string, text: string): Promise<void>;
   /** Returns a URI for display or upload, or null if there is no file. Never persist the URI. */
   resolveUri(path: string): Promise<string | null>;
-  /** Returns the names of the files in `directory`; none if it does not exist. */
+  /** Returns the names of the entries in `directory`; none if it does not exist. */
   listFiles(directory: string): Promise<string[]>;
   /** Does nothing if there is no file. */
   deleteFile(path: string): Promise<void>;
@@ -68,8 +68,8 @@ export const deviceFileStore: FileStore = {
 
   async listFiles(path) {
     const directory = new Directory(Paths.document, path);
-    const entries = directory.exists ? directory.list() : [];
-    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+    // `list` synchronously creates a native object per file, and there are two files per item.
+    return directory.exists ? (directory.info().files ?? []) : [];
   },
 
   async deleteFile(path) {
