@@ -45,4 +45,9 @@ export function installBrowserPolyfills(): void {
   MediaStreamTrack.prototype.getSettings = function () {
     return { facingMode: 'environment', ...getSettings.call(this) };
   };
+
+  // A multiline input grows with its text on a phone; a textarea has two rows by default.
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.insertRule('textarea { field-sizing: content }');
+  document.adoptedStyleSheets.push(styleSheet);
 }

@@ -1,12 +1,13 @@
 import { listItems, openCollection } from './support/collection';
 import { expect, test } from './support/fixtures';
+import { SMALL_PHONE } from './support/phones';
 import { openPricedResult, openResult, openSaveForm, submitSaveForm } from './support/result';
-import { importPhotos } from './support/scanning';
+import { getIdentifyButton, importPhotos } from './support/scanning';
 
 async function identifySample(page) {
   await page.goto('/scan');
   await importPhotos(page);
-  await page.getByRole('button', { name: 'Identify' }).click();
+  await getIdentifyButton(page).click();
 }
 
 test('acceptance 3: saving adds to the total', async ({ page, user }) => {
@@ -140,6 +141,16 @@ test('"Save and scan next" saves and returns to the camera', async ({ page, user
   await expect(page.getByRole('button', { name: 'Import photos' })).toBeVisible();
   await expect(page.getByLabel('Notes')).toBeHidden();
   expect(await listItems(user)).toMatchObject([{ notes: 'Green album, page 4' }]);
+});
+
+test('the save form can be submitted on a small screen', async ({ page, user }) => {
+  await page.setViewportSize(SMALL_PHONE.viewport);
+  await openPricedResult(page, user);
+
+  await openSaveForm(page);
+  await submitSaveForm(page);
+
+  expect(await listItems(user)).toHaveLength(1);
 });
 
 test('Similar Listings counts the listings of the estimate', async ({ page, user }) => {

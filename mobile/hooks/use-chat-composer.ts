@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useToast } from '@/contexts/toast-context';
@@ -28,25 +28,38 @@ export function useChatComposer(thread: ThreadTarget): ChatComposer {
   const runAsSubscriber = useSubscriberAction({ needsConsent: true });
   const { mutateAsync, variables, isPending, error, submittedAt } = useSendMessage(thread);
   const [draft, setDraft] = useState('');
+  // `isPending` changes only with the next render, which is too late for a double tap.
+  const isSubmittingRef = useRef(false);
+
+  /** An open screen keeps the draft. Once it has closed, only `question` has the text. */
+  function offerRetryIfClosed(question: NewChatMessage): void {
+    if (navigation.isFocused()) return;
+    showToast('Your question wasn’t answered.', {
+      tone: 'error',
+      action: { label: 'Try again', onPress: () => void submitQuestion(question) },
+    });
+  }
 
   async function submitQuestion(question: NewChatMessage): Promise<void> {
+    isSubmittingRef.current = true;
     try {
       const exchange = await runAsSubscriber(() => mutateAsync(question));
-      if (!exchange) return;
-      setDraft('');
-      AccessibilityInfo.announceForAccessibility('The assistant has replied.');
-    } catch {
-      // An open screen shows `error`. After it has closed, only this closure has the text.
-      if (navigation.isFocused()) return;
-      showToast('Your question wasn’t answered.', {
-        tone: 'error',
-        action: { label: 'Try again', onPress: () => void submitQuestion(question) },
-      });
+      if (exchange) {
+        setDraft('');
+        AccessibilityInfo.announceForAccessibility('The assistant has replied.');
+      } else {
+        offerRetryIfClosed(question);
+      }
+    } catch (cause) {
+      // After a sign-out, a retry would use the next user's session.
+      if (!hasErrorCode(cause, 'cancelled', 'unauthorized')) offerRetryIfClosed(question);
+    } finally {
+      isSubmittingRef.current = false;
     }
   }
 
   function sendQuestion(text: string): void {
-    if (isPending) return;
+    if (isSubmittingRef.current) return;
     setDraft(text);
     // A retry reuses the id, so the server neither stores nor counts the question twice.
     const isRetry = error !== null && variables?.text === text;

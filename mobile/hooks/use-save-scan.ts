@@ -1,9 +1,8 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { useCollectionActions } from '@/contexts/collection-context';
 import { useScanQueueActions } from '@/contexts/scan-queue-context';
-import { getScanQueryKey } from '@/hooks/use-scan';
 import type { ItemFieldValues } from '@/lib/stamp-schema';
 import { hasErrorCode } from '@/services/api/api-error';
 import { createItem, type Item } from '@/services/api/generated';
@@ -22,7 +21,6 @@ export function useSaveScan({
   estimateId,
   onEstimateMismatch,
 }: SaveScanOptions): UseMutationResult<Item, Error, ItemFieldValues> {
-  const queryClient = useQueryClient();
   const { addItem, editItem } = useCollectionActions();
   const { markSaved } = useScanQueueActions();
 
@@ -38,9 +36,7 @@ export function useSaveScan({
       void notificationAsync(NotificationFeedbackType.Success);
     },
     onError: (error) => {
-      if (!hasErrorCode(error, 'estimate_mismatch')) return;
-      void queryClient.invalidateQueries({ queryKey: getScanQueryKey(scanId) });
-      onEstimateMismatch();
+      if (hasErrorCode(error, 'estimate_mismatch')) onEstimateMismatch();
     },
   });
 }

@@ -3,6 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAccessGate } from '@/contexts/access-gate-context';
 import { useIsOnline } from '@/contexts/connectivity-context';
 import { useAccount, useSubscription } from '@/contexts/session-context';
+import { getScanQueryKey } from '@/hooks/use-scan';
 import { getEstimateState, type EstimateState } from '@/lib/estimate';
 import { hasErrorCode } from '@/services/api/api-error';
 import {
@@ -65,6 +66,8 @@ export function useValuation(
   }
 
   function reloadValuation(): void {
+    // Another device may have saved the scan or selected another candidate.
+    void queryClient.invalidateQueries({ queryKey: getScanQueryKey(scanId) });
     void queryClient.resetQueries({ queryKey });
   }
 

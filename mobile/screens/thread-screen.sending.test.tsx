@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { formatDateTimePhrase } from '@/lib/dates';
 import { apiMock, buildErrorBody, getRequestBodies } from '@/test/api-mock';
@@ -36,6 +36,21 @@ it('shows the question and a waiting state until the reply arrives', async () =>
 
   expect(await screen.findByLabelText('The assistant is writing')).toBeOnTheScreen();
   expect(screen.getByText('Is it rare?')).toBeOnTheScreen();
+});
+
+it('sends one request for a double tap', async () => {
+  apiMock.onPost(MESSAGES_URL).reply(() => new Promise(() => {}));
+  await renderThread();
+  await typeQuestion('Is it rare?');
+  const sendButton = screen.getByRole('button', { name: 'Send' });
+
+  await act(async () => {
+    await fireEvent.press(sendButton);
+    await fireEvent.press(sendButton);
+  });
+
+  await screen.findByLabelText('The assistant is writing');
+  expect(getRequestBodies('post', MESSAGES_URL)).toHaveLength(1);
 });
 
 it('shows a question as plain text', async () => {

@@ -38,7 +38,7 @@ const useStyles = createThemedStyles(({ colors }) => {
   const listMarker = { marginLeft: spacing.xxs, marginRight: spacing.xs, color: colors.accent };
   return {
     body: { ...typography.body, color: colors.text },
-    paragraph: block,
+    paragraph: { ...block, marginBottom: spacing.xs },
     textgroup: { flexShrink: 1 },
     heading1: heading,
     heading2: heading,
@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(({ colors }) => {
     blockquote: {
       ...block,
       marginLeft: 0,
-      paddingTop: spacing.sm,
+      paddingTop: spacing.xs,
       paddingHorizontal: spacing.sm,
       borderColor: colors.borderStrong,
       backgroundColor: colors.accentTint,

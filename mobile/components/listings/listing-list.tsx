@@ -49,9 +49,7 @@ export function ListingList({
         title="Similar listings"
         subtitle={`Asking prices for “${search_query}”, fetched ${formatDateTimePhrase(fetched_at)}.`}
       />
-      {!isCurrent && (
-        <Banner icon="time-outline" message="Some of these may have ended or changed price." />
-      )}
+      {!isCurrent && <Banner icon="time-outline" message="Some may have ended or changed price." />}
       {listings.length > 0 && (
         <SegmentedControl
           label="Listings to show"

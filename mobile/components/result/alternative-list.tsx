@@ -57,7 +57,7 @@ export function AlternativeList({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.xs },
+  list: { gap: spacing.xs, marginTop: -spacing.xs },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PhotoViewer } from '@/components/stamp/photo-viewer';
 import { Icon } from '@/components/ui/icon';
@@ -9,9 +9,15 @@ import { useScanPhotoUri } from '@/contexts/scan-queue-context';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 import type { Scan } from '@/services/api/generated';
 
-export const SCAN_PHOTO_HEIGHT = 164;
+/** Small enough that the median price is visible without scrolling on a 568-point screen. */
+const WINDOW_HEIGHT_RATIO = 0.19;
+
+export function useScanPhotoHeight(): number {
+  return Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+}
 
 export function ScanPhoto({ scan }: { scan: Scan }): ReactElement {
+  const height = useScanPhotoHeight();
   const [isViewerVisible, setIsViewerVisible] = useState(false);
   const capturedUri = useScanPhotoUri(scan.id);
   const downloadedUri = usePhotoUri(capturedUri ? null : scan.image_key, 'full');
@@ -25,7 +31,7 @@ export function ScanPhoto({ scan }: { scan: Scan }): ReactElement {
         cachePolicy="memory"
         label="Enlarge photo"
         onPress={() => setIsViewerVisible(uri !== null)}
-        style={styles.frame}
+        style={{ height }}
       >
         {uri !== null && (
           <View style={styles.enlargeIcon}>
@@ -43,6 +49,5 @@ export function ScanPhoto({ scan }: { scan: Scan }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: SCAN_PHOTO_HEIGHT },
   enlargeIcon: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });
