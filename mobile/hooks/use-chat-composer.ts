@@ -6,6 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useToast } from '@/contexts/toast-context';
 import { useSendMessage, type ThreadTarget } from '@/hooks/use-chat-messages';
 import { useSubscriberAction } from '@/hooks/use-subscriber-action';
+import { hasErrorCode } from '@/services/api/api-error';
 import type { NewChatMessage } from '@/services/api/generated';
 
 export interface ChatComposer {
