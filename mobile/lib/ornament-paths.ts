@@ -35,24 +35,29 @@ export function buildPerforatedPath({
   return `M${inset} ${inset}${edges.join('')}Z`;
 }
 
-const ROSETTE_ELLIPSE_COUNT = 40;
 const ROSETTE_INNER_RATIO = 0.66;
+const WAVES_PER_CURVE = 11;
+const SAMPLES_PER_CURVE = 24 * WAVES_PER_CURVE;
 
-/** Returns the SVG path of a guilloche ring, `size` wide: one ellipse rotated about its center. */
-export function buildRosettePath(size: number): string {
+/** Returns the SVG path of a guilloche ring, `size` wide, made of phase-shifted sine curves. */
+export function buildRosettePath(size: number, curveCount: number): string {
   const center = size / 2;
   const outerRadius = center - 1;
-  const innerRadius = outerRadius * ROSETTE_INNER_RATIO;
+  const amplitude = (outerRadius * (1 - ROSETTE_INNER_RATIO)) / 2;
 
-  return Array.from({ length: ROSETTE_ELLIPSE_COUNT }, (_, index) => {
-    const degrees = (180 * index) / ROSETTE_ELLIPSE_COUNT;
-    const offsetX = outerRadius * Math.cos((degrees * Math.PI) / 180);
-    const offsetY = outerRadius * Math.sin((degrees * Math.PI) / 180);
-    const start = `${center + offsetX} ${center + offsetY}`;
-    const opposite = `${center - offsetX} ${center - offsetY}`;
-    const arc = `A${outerRadius} ${innerRadius} ${degrees} 0 0`;
-    return `M${start}${arc} ${opposite}${arc} ${start}`;
-  }).join('');
+  function buildCurve(phase: number): string {
+    const coordinates = Array.from({ length: SAMPLES_PER_CURVE }, (_, index) => {
+      const angle = (2 * Math.PI * index) / SAMPLES_PER_CURVE;
+      const radius = outerRadius - amplitude * (1 + Math.sin(WAVES_PER_CURVE * angle + phase));
+      const [x, y] = [center + radius * Math.cos(angle), center + radius * Math.sin(angle)];
+      return `${x.toFixed(2)} ${y.toFixed(2)}`;
+    });
+    return `M${coordinates.join('L')}Z`;
+  }
+
+  return Array.from({ length: curveCount }, (_, index) =>
+    buildCurve((2 * Math.PI * index) / curveCount),
+  ).join('');
 }
 
 /** The geometry of the "P" stamp, shared by the in-app mark and the app icon. */

@@ -2,14 +2,16 @@
 import { chromium } from '@playwright/test';
 
 import { themes, type Colors } from '@/constants/theme';
+import { createLaunchOptions } from '@/e2e/support/environment';
 import { BRAND_MARK, buildRosettePath } from '@/lib/ornament-paths';
 
 const IMAGE_SIZE = 1024;
+const ROSETTE_CURVE_COUNT = 9;
 const OUTPUT_DIRECTORY = 'assets/images';
 
 function drawRosette(size: number, color: string, strokeWidth: number): string {
   const offset = (IMAGE_SIZE - size) / 2;
-  return `<path d="${buildRosettePath(size)}" transform="translate(${offset} ${offset})"
+  return `<path d="${buildRosettePath(size, ROSETTE_CURVE_COUNT)}" transform="translate(${offset} ${offset})"
     fill="none" stroke="${color}" stroke-width="${strokeWidth}" />`;
 }
 
@@ -46,7 +48,7 @@ const images: Record<string, string> = {
 };
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(createLaunchOptions());
   const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
   for (const [name, markup] of Object.entries(images)) {
     await page.setContent(

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/contexts/connectivity-context';
 
 import { ChartPlaceholder } from './chart-placeholder';
@@ -34,8 +36,20 @@ export function ChartFallback({ height, hasError, onRetry }: ChartFallbackProps)
     );
   }
   return (
-    <SkeletonGroup label="Loading the history">
-      <Skeleton height={height} />
+    <SkeletonGroup label="Loading the history" style={[styles.skeleton, { height }]}>
+      <Skeleton height="66%" />
+      <View style={styles.timeAxis}>
+        <Skeleton width="16%" height={spacing.sm} />
+        <Skeleton width="16%" height={spacing.sm} />
+        <Skeleton width="16%" height={spacing.sm} />
+      </View>
+      <Skeleton width="64%" height={spacing.xxl} style={styles.summary} />
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { justifyContent: 'space-between' },
+  timeAxis: { flexDirection: 'row', justifyContent: 'space-between' },
+  summary: { alignSelf: 'center' },
+});

@@ -52,7 +52,7 @@ export function TotalChart({ history }: { history: CollectionHistory }): ReactEl
         />
       ) : (
         <Text variant="caption" align="center">
-          Each day that you refresh your values adds a point.
+          Pull down on Collection to record today’s total.
         </Text>
       )}
     </>

@@ -73,8 +73,14 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.row,
   },
-  content: { flex: 1 },
-  message: { minHeight: sizes.icon, justifyContent: 'center' },
-  action: { alignSelf: 'flex-start', marginTop: -spacing.xxs, marginBottom: -spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  message: { flexShrink: 1, minHeight: sizes.icon, justifyContent: 'center' },
+  action: { justifyContent: 'flex-start', maxWidth: '100%', marginVertical: -spacing.sm },
   dismissButton: { margin: -spacing.sm, marginLeft: -spacing.xs },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -48,6 +48,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const footerLayout = useLayoutSize();
+  const [isScrolled, setIsScrolled] = useState(false);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentBottomInset = footer ? 0 : bottomInset;
   const columnStyle = [styles.column, hasGutter && styles.gutter];
@@ -75,7 +76,18 @@ export function Screen({
         },
       ]}
     >
-      {header ? <View style={[styles.column, styles.gutter]}>{header}</View> : null}
+      {header ? (
+        <View
+          style={[
+            styles.column,
+            styles.gutter,
+            styles.header,
+            isScrollable && isScrolled && styles.scrolledHeader,
+          ]}
+        >
+          {header}
+        </View>
+      ) : null}
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
@@ -83,6 +95,7 @@ export function Screen({
             bottomOffset={footer ? footerLayout.height + spacing.xxl : KEYBOARD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
             style={styles.fill}
             contentContainerStyle={[
               columnStyle,
@@ -118,11 +131,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   gutter: { paddingHorizontal: spacing.gutter },
+  header: { borderBottomWidth: sizes.border, borderBottomColor: 'transparent' },
+  scrolledHeader: { borderBottomColor: colors.borderSubtle },
   scrollContent: { flexGrow: 1, gap: spacing.sm },
   footer: {
     borderTopWidth: sizes.border,
     borderTopColor: colors.borderSubtle,
     backgroundColor: colors.background,
   },
-  footerContent: { gap: spacing.xxs, paddingVertical: spacing.sm },
+  footerContent: { gap: spacing.xs, paddingVertical: spacing.sm },
 }));

@@ -51,7 +51,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            accessibilityRole="tab"
+            // VoiceOver has no tab trait: it announces the buttons of a tab bar as tabs.
+            accessibilityRole={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={tab.label}
