@@ -31,7 +31,7 @@ const CONDITION_LABELS: [&str; 4] = ["mint", "used", "damaged", "unknown"];
 #[serde(default)]
 struct Case {
     country: String,
-    year: Option<i32>,
+    year: Option<String>,
     denomination: String,
     colour: Option<String>,
     issue_name: Option<String>,
@@ -107,7 +107,7 @@ fn classify_record(record: &StringRecord, header: &StringRecord) -> anyhow::Resu
     ensure!(!case.title.is_empty(), "title is empty");
     let stamp = StampDetails {
         country: case.country,
-        year: case.year,
+        year: case.year.as_deref().map(parse_year).transpose()?,
         denomination: case.denomination,
         colour: case.colour,
         issue_name: case.issue_name,
@@ -122,6 +122,13 @@ fn classify_record(record: &StringRecord, header: &StringRecord) -> anyhow::Resu
             .map_or(Ok(COMPARABLE.to_owned()), format_variant)?,
         actual_condition: format_variant(classification.condition)?,
     })
+}
+
+/// Data frame tools write a column with empty cells as decimals: `1893.0`.
+fn parse_year(text: &str) -> anyhow::Result<i32> {
+    text.trim_end_matches(".0")
+        .parse()
+        .with_context(|| format!("year must be a whole number, got {text:?}"))
 }
 
 fn normalize_name(name: &str) -> String {

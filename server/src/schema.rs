@@ -217,7 +217,6 @@ diesel::table! {
 diesel::table! {
     valuations (scan_id) {
         scan_id -> Uuid,
-        stamp -> Jsonb,
         search_query -> Text,
         market_status -> Text,
         suggested_catalogue_hint -> Nullable<Text>,

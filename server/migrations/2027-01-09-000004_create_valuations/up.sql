@@ -17,7 +17,6 @@ CREATE TABLE market_searches (
 -- A stamp's latest search. Listings belong to it because they are shown even without an estimate.
 CREATE TABLE valuations (
     scan_id UUID PRIMARY KEY REFERENCES scans ON DELETE CASCADE,
-    stamp JSONB NOT NULL,
     search_query TEXT NOT NULL,
     market_status TEXT NOT NULL CHECK (market_status IN ('available', 'unavailable', 'quota_exceeded')),
     suggested_catalogue_hint TEXT,

@@ -15,7 +15,6 @@ use crate::{
     events::Event,
     scans::{lock_scan, mark_scan_saved},
     schema::{collection_items, scans, value_estimates},
-    stamps::StampDetails,
     state::AppState,
     users::{User, increment_sync_version, lock_user},
     valuation::{EstimateRow, bind_estimate, find_scan_estimate},
@@ -72,8 +71,7 @@ async fn insert_item(
         &new_item.notes,
     )?;
     check_item_limit(connection, user.id).await?;
-    let estimate =
-        load_displayed_estimate(connection, user.id, new_item, &candidate.details).await?;
+    let estimate = load_displayed_estimate(connection, user.id, new_item).await?;
     let value = match &estimate {
         Some(estimate) => ItemValue::new_baseline(estimate),
         None => ItemValue::new_unpriced(&user.currency),
@@ -108,12 +106,11 @@ async fn load_displayed_estimate(
     connection: &mut Connection,
     user_id: Uuid,
     new_item: &NewItem,
-    details: &StampDetails,
 ) -> Result<Option<EstimateRow>, ApiError> {
     let Some(estimate_id) = new_item.estimate_id else {
         return Ok(None);
     };
-    match find_scan_estimate(connection, new_item.scan_id, details, estimate_id).await? {
+    match find_scan_estimate(connection, new_item.scan_id, estimate_id).await? {
         Some(estimate) if estimate.condition == new_item.condition => Ok(Some(estimate)),
         _ if is_estimate_of_other_user(connection, user_id, estimate_id).await? => {
             Err(ApiError::not_found("estimate", estimate_id))

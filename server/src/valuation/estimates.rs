@@ -6,12 +6,9 @@ use diesel_async::RunQueryDsl;
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use super::{listing_store::find_valuation, models::Estimate};
+use super::models::Estimate;
 use crate::{
-    database::Connection,
-    exchange_rates::ExchangeRates,
-    schema::value_estimates,
-    stamps::{Condition, StampDetails},
+    database::Connection, exchange_rates::ExchangeRates, schema::value_estimates, stamps::Condition,
 };
 
 #[derive(Clone, Debug, HasQuery, Insertable, PartialEq)]
@@ -82,17 +79,13 @@ pub async fn load_pricing_estimates(
         .await
 }
 
-/// Finds an estimate, provided that it was made for this scan as `stamp`.
+/// Estimates of earlier pricings stay valid until the scan's selected candidate changes.
 pub async fn find_scan_estimate(
     connection: &mut Connection,
     scan_id: Uuid,
-    stamp: &StampDetails,
+
     estimate_id: Uuid,
 ) -> QueryResult<Option<EstimateRow>> {
-    let valuation = find_valuation(connection, scan_id).await?;
-    if !valuation.is_some_and(|valuation| valuation.is_for_stamp(stamp)) {
-        return Ok(None);
-    }
     EstimateRow::query()
         .find(estimate_id)
         .filter(value_estimates::scan_id.eq(scan_id))
@@ -111,15 +104,8 @@ pub async fn bind_estimate(
         .set(value_estimates::item_id.eq(item_id))
         .execute(connection)
         .await?;
-    delete_unbound_estimates(connection, estimate.scan_id).await
-}
-
-pub async fn delete_unbound_estimates(
-    connection: &mut Connection,
-    scan_id: Uuid,
-) -> QueryResult<()> {
     let unbound_estimates = value_estimates::table
-        .filter(value_estimates::scan_id.eq(scan_id))
+        .filter(value_estimates::scan_id.eq(estimate.scan_id))
         .filter(value_estimates::item_id.is_null());
     diesel::delete(unbound_estimates)
         .execute(connection)

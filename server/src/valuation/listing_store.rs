@@ -3,25 +3,19 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
-use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{
-    classification::ClassifiedListing, estimates::delete_unbound_estimates, models::MarketStatus,
-    pricing::Pricing,
-};
+use super::{classification::ClassifiedListing, models::MarketStatus, pricing::Pricing};
 use crate::{
     database::Connection,
     error::ApiError,
     schema::{similar_listings, valuations},
-    stamps::StampDetails,
 };
 
 #[derive(HasQuery, Insertable)]
 #[diesel(table_name = valuations)]
 pub struct ValuationRow {
     pub scan_id: Uuid,
-    stamp: Value,
     pub search_query: String,
     pub market_status: MarketStatus,
     pub suggested_catalogue_hint: Option<String>,
@@ -30,29 +24,15 @@ pub struct ValuationRow {
     pub priced_at: DateTime<Utc>,
 }
 
-impl ValuationRow {
-    pub fn is_for_stamp(&self, stamp: &StampDetails) -> bool {
-        self.stamp == json!(stamp)
-    }
-}
-
-pub async fn find_valuation(
-    connection: &mut Connection,
-    scan_id: Uuid,
-) -> QueryResult<Option<ValuationRow>> {
-    ValuationRow::query()
-        .find(scan_id)
-        .first(connection)
-        .await
-        .optional()
-}
-
 pub async fn load_valuation_row(
     connection: &mut Connection,
     scan_id: Uuid,
 ) -> Result<ValuationRow, ApiError> {
-    find_valuation(connection, scan_id)
-        .await?
+    ValuationRow::query()
+        .find(scan_id)
+        .first(connection)
+        .await
+        .optional()?
         .ok_or_else(|| ApiError::not_found("valuation of scan", scan_id))
 }
 
@@ -67,35 +47,28 @@ pub async fn load_listings(
 }
 
 pub async fn count_listings(connection: &mut Connection, scan_id: Uuid) -> QueryResult<usize> {
-    similar_listings::table
+    let listing_count: i64 = similar_listings::table
         .filter(similar_listings::scan_id.eq(scan_id))
-        .select(similar_listings::scan_id)
-        .execute(connection)
-        .await
+        .count()
+        .get_result(connection)
+        .await?;
+    Ok(listing_count.try_into().expect("row count is not negative"))
 }
 
-/// Replaces the scan's listings, unless the search failed and the stored ones are for the same
-/// stamp. Must run in a transaction that has locked the scan's row or its user's.
+/// Replaces the scan's listings. A failed search without listings leaves earlier ones in place.
+/// Must run in a transaction that has locked the scan's row or its user's.
 pub async fn store_listings(
     connection: &mut Connection,
     scan_id: Uuid,
     pricing: &Pricing,
 ) -> QueryResult<()> {
-    let previous_valuation = find_valuation(connection, scan_id).await?;
-    let is_same_stamp =
-        previous_valuation.is_some_and(|valuation| valuation.is_for_stamp(&pricing.stamp));
-    if !is_same_stamp {
-        delete_unbound_estimates(connection, scan_id).await?;
-    } else if pricing.market_status != MarketStatus::Available && pricing.listings.is_empty() {
-        return Ok(());
+    if pricing.market_status == MarketStatus::Available || !pricing.listings.is_empty() {
+        diesel::delete(valuations::table.find(scan_id))
+            .execute(connection)
+            .await?;
     }
-
-    diesel::delete(valuations::table.find(scan_id))
-        .execute(connection)
-        .await?;
     let valuation = ValuationRow {
         scan_id,
-        stamp: json!(pricing.stamp),
         search_query: pricing.search_query.clone(),
         market_status: pricing.market_status,
         suggested_catalogue_hint: pricing.suggested_catalogue_hint.clone(),
@@ -105,6 +78,7 @@ pub async fn store_listings(
     };
     diesel::insert_into(valuations::table)
         .values(valuation)
+        .on_conflict_do_nothing()
         .execute(connection)
         .await?;
     let rows: Vec<_> = pricing

@@ -18,3 +18,4 @@ mod migrations;
 mod production;
 mod scans;
 mod subscriptions;
+mod valuation;

@@ -2,12 +2,11 @@ use chrono::TimeDelta;
 use perfora_server::{
     items::{Item, ItemEditResult, ItemHistory, ItemPage},
     stamps::Condition,
-    valuation::Valuation,
 };
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestClient, TestResponse};
+use super::{TestClient, TestResponse, find_estimate};
 
 /// Returns the JSON object `base` with the fields of `overrides`.
 pub fn merge_json(mut base: Value, overrides: Value) -> Value {
@@ -20,20 +19,10 @@ pub fn merge_json(mut base: Value, overrides: Value) -> Value {
 impl TestClient {
     /// Scans and prices a used stamp, and returns the body of `POST /items` that saves it.
     pub async fn prepare_new_item(&self, overrides: Value) -> Value {
-        let scan = self.create_scan().await;
-        let valuation: Valuation = self
-            .post(
-                &format!("/scans/{}/valuation", scan.id),
-                json!({ "condition": "used" }),
-            )
-            .await
-            .parse_json();
-        let estimate = valuation
-            .estimates
-            .iter()
-            .find(|estimate| estimate.condition == Condition::Used);
+        let (scan_id, valuation) = self.price_new_scan().await;
+        let estimate = find_estimate(&valuation, Condition::Used);
         let new_item = json!({
-            "scan_id": scan.id,
+            "scan_id": scan_id,
             "estimate_id": estimate.map(|estimate| estimate.id),
             "title": "2c Columbian",
             "condition": "used",

@@ -10,6 +10,7 @@ mod market;
 mod postgres_server;
 mod production_server;
 mod scans;
+mod valuation;
 
 pub use app::*;
 pub use client::*;
@@ -17,3 +18,4 @@ pub use item_fixtures::*;
 pub use items::*;
 pub use production_server::*;
 pub use scans::*;
+pub use valuation::*;

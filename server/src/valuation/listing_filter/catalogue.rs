@@ -2,7 +2,7 @@
 
 use std::fmt;
 
-use super::comparison::Agreement;
+use super::agreement::Agreement;
 use super::vocabulary::catalogues::SCOTT;
 
 /// A stock number is unlikely to fall this close to the hint by chance.

@@ -1,16 +1,14 @@
 //! Compares the identity that a title states with the stamp being priced.
 
-use rust_decimal::Decimal;
-
+use super::agreement::{Agreement, compare_values};
 use super::catalogue::CatalogueNumber;
 use super::catalogue_parser::parse_hint;
-use super::denomination::{Denomination, parse_denomination};
+use super::denomination_comparison::TargetDenomination;
 use super::terms::{Meaning, Term, Variety};
 use super::text::{find_synonyms, normalize_text, row_contains, split_row, split_words};
 use super::title::{ParsedTitle, parse_title};
 use super::vocabulary::colours::COLOUR_FAMILIES;
 use super::vocabulary::issuers::{ISSUERS, SINGLE_NAME_ISSUERS};
-use super::vocabulary::units::{PRICE_UNITS, UNITS};
 use crate::stamps::StampDetails;
 
 /// Catalogues disagree by a year on some issues.
@@ -20,18 +18,10 @@ const FIRST_PERFORATED_ONLY_YEAR: i32 = 1880;
 const MIN_ISSUE_WORD_LENGTH: usize = 4;
 const GENERIC_ISSUE_WORDS: &str = "issue, series, stamp, stamps, postage, definitive, definitives, commemorative, anniversary, with, from";
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
-pub enum Agreement {
-    Match,
-    Conflict,
-    Unknown,
-}
-
 /// The stamp's details in the parser's terms, prepared once for all listings.
 pub struct TargetStamp {
     pub catalogue_hint: Option<CatalogueNumber>,
-    denomination: Option<Denomination>,
-    unit_spellings: Vec<&'static str>,
+    denomination: TargetDenomination,
     year: Option<i32>,
     /// Numbers that a title of this stamp may show as a year, its catalogue number included.
     accepted_years: Vec<u32>,
@@ -54,16 +44,13 @@ impl TargetStamp {
         let colour = parse_title(stamp.colour.as_deref().unwrap_or_default());
         let country = normalize_text(&stamp.country);
         let catalogue_hint = stamp.catalogue_hint.as_deref().and_then(parse_hint);
-        let denomination = parse_denomination(&normalize_text(&stamp.denomination));
-        let unit = denomination.and_then(|denomination| denomination.unit);
         let accepted_years = (stamp.year.map(i32::unsigned_abs).into_iter())
             .chain(issue.years.iter().map(|span| *span.start()))
             .chain(catalogue_hint.as_ref().map(|hint| hint.number))
             .collect();
         Self {
             catalogue_hint,
-            denomination,
-            unit_spellings: find_synonyms(UNITS, unit.unwrap_or_default()),
+            denomination: TargetDenomination::new(&stamp.denomination),
             year: stamp.year,
             accepted_years,
             issuer_names: find_issuer_names(&country),
@@ -102,7 +89,7 @@ impl TargetStamp {
                     && title
                         .denominations
                         .iter()
-                        .any(|other| self.has_unit_of(other))
+                        .any(|other| self.denomination.has_unit_of(other))
             }
             Agreement::Unknown => {
                 self.compare_denomination(title) == Agreement::Conflict
@@ -125,19 +112,7 @@ impl TargetStamp {
     }
 
     pub fn compare_denomination(&self, title: &ParsedTitle) -> Agreement {
-        let Some(denomination) = self.denomination else {
-            return Agreement::Unknown;
-        };
-        let face_values = title
-            .denominations
-            .iter()
-            .filter(|other| !self.is_price(other));
-        compare_values(face_values, |other| {
-            let is_same_unit = self.has_unit_of(other);
-            let is_unit_missing = denomination.unit.is_none() || other.unit.is_none();
-            (other.amount == denomination.amount && (is_same_unit || is_unit_missing))
-                || (!is_same_unit && is_same_in_hundredths(other.amount, denomination.amount))
-        })
+        self.denomination.compare_with(&title.denominations)
     }
 
     fn compare_catalogue_number(&self, title: &ParsedTitle) -> Agreement {
@@ -199,40 +174,6 @@ impl TargetStamp {
             _ => false,
         })
     }
-
-    fn has_unit_of(&self, other: &Denomination) -> bool {
-        other
-            .unit
-            .is_some_and(|unit| self.unit_spellings.contains(&unit))
-    }
-
-    fn is_price(&self, other: &Denomination) -> bool {
-        PRICE_UNITS.iter().any(|(symbols, face_units)| {
-            other.unit.is_some_and(|unit| row_contains(symbols, unit))
-                && !split_row(face_units).any(|unit| self.unit_spellings.contains(&unit))
-        })
-    }
-}
-
-/// One matching value is a match; values of which none matches are a conflict.
-fn compare_values<Value>(
-    values: impl Iterator<Item = Value>,
-    is_match: impl FnMut(Value) -> bool,
-) -> Agreement {
-    let mut values = values.peekable();
-    if values.peek().is_none() {
-        Agreement::Unknown
-    } else if values.any(is_match) {
-        Agreement::Match
-    } else {
-        Agreement::Conflict
-    }
-}
-
-/// `0,50 F` is `50c`.
-fn is_same_in_hundredths(first: Decimal, second: Decimal) -> bool {
-    let smaller = first.min(second);
-    smaller < Decimal::ONE && smaller * Decimal::ONE_HUNDRED == first.max(second)
 }
 
 fn contains_any(title: &ParsedTitle, words: &[String]) -> bool {

@@ -3,11 +3,13 @@
 //! `title` parses, `comparison` compares the result with the stamp, and `vocabulary` holds the
 //! words. A title with no evidence against it is comparable.
 
+mod agreement;
 mod catalogue;
 mod catalogue_parser;
 mod categories;
 mod comparison;
 mod denomination;
+mod denomination_comparison;
 mod noise;
 mod terms;
 #[cfg(test)]
@@ -17,8 +19,9 @@ mod title;
 mod vocabulary;
 mod years;
 
+use self::agreement::Agreement;
 use self::categories::{CONDITION_CATEGORIES, EXCLUDED_CATEGORIES, find_category_value};
-use self::comparison::{Agreement, TargetStamp};
+use self::comparison::TargetStamp;
 use self::terms::Meaning;
 use self::title::{ParsedTitle, parse_title};
 use crate::providers::market_source::Listing;

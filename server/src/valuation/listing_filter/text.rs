@@ -45,6 +45,8 @@ pub fn normalize_text(text: &str) -> String {
         .filter(|character| !is_combining_mark(*character))
         .map(|character| match character {
             '¢' => 'c',
+            'ø' | 'Ø' => 'o',
+            'ł' | 'Ł' => 'l',
             '⁄' => '/',
             '‐' | '–' | '—' | '−' => '-',
             other => other,

@@ -130,3 +130,8 @@ fn year_before_a_unit_name_is_not_an_amount() {
     assert_same_denomination("1d", &["1840 Penny Black"]);
     assert_same_denomination("25c", &["1929 cent 25"]);
 }
+
+#[test]
+fn units_match_without_their_diacritics() {
+    assert_same_denomination("10 øre", &["10 ØRE", "10 öre", "10o"]);
+}

@@ -139,3 +139,11 @@ fn denomination_or_issue_alone_does_not_identify_the_stamp() {
 fn lifetime_of_the_subject_is_no_evidence() {
     assert_comparable(&build_columbian(), &["US 2c Columbian, engraver 1845-1885"]);
 }
+
+#[test]
+fn title_without_evidence_against_it_is_comparable() {
+    assert_comparable(
+        &build_columbian(),
+        &["US 1893 2c Columbian stamp used", "Columbian", "Old stamp"],
+    );
+}

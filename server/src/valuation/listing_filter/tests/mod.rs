@@ -1,9 +1,11 @@
 mod catalogue_numbers;
 mod conditions;
+mod covers;
 mod denominations;
-mod formats;
 mod identity;
 mod marketplace_fields;
+mod multiple_stamps;
+mod not_genuine;
 mod properties;
 
 use super::{Classification, ListingFilter};
@@ -55,4 +57,15 @@ fn assert_comparable(stamp: &StampDetails, titles: &[&str]) {
 #[track_caller]
 fn assert_different(stamp: &StampDetails, titles: &[&str]) {
     assert_reason(stamp, Some(ExclusionReason::DifferentStamp), titles);
+}
+
+/// Appends each fragment to a title that is comparable by itself.
+#[track_caller]
+fn assert_fragments(expected: Option<ExclusionReason>, fragments: &[&str]) {
+    let titles: Vec<_> = fragments
+        .iter()
+        .map(|fragment| format!("US 1893 2c Columbian {fragment}"))
+        .collect();
+    let titles: Vec<_> = titles.iter().map(String::as_str).collect();
+    assert_reason(&build_columbian(), expected, &titles);
 }

@@ -1,0 +1,57 @@
+//! Compares the denominations of a title with the stamp's.
+
+use rust_decimal::Decimal;
+
+use super::agreement::{Agreement, compare_values};
+use super::denomination::{Denomination, parse_denomination};
+use super::text::{find_synonyms, normalize_text, row_contains, split_row};
+use super::vocabulary::units::{PRICE_UNITS, UNITS};
+
+pub struct TargetDenomination {
+    /// `None` for a stamp without a figure, such as Forever.
+    denomination: Option<Denomination>,
+    unit_spellings: Vec<&'static str>,
+}
+
+impl TargetDenomination {
+    pub fn new(text: &str) -> Self {
+        let denomination = parse_denomination(&normalize_text(text));
+        let unit = denomination.and_then(|denomination| denomination.unit);
+        Self {
+            denomination,
+            unit_spellings: find_synonyms(UNITS, unit.unwrap_or_default()),
+        }
+    }
+
+    pub fn compare_with(&self, others: &[Denomination]) -> Agreement {
+        let Some(denomination) = self.denomination else {
+            return Agreement::Unknown;
+        };
+        let face_values = others.iter().filter(|other| !self.is_price(other));
+        compare_values(face_values, |other| {
+            let is_same_unit = self.has_unit_of(other);
+            let is_unit_missing = denomination.unit.is_none() || other.unit.is_none();
+            (other.amount == denomination.amount && (is_same_unit || is_unit_missing))
+                || (!is_same_unit && is_same_in_hundredths(other.amount, denomination.amount))
+        })
+    }
+
+    pub fn has_unit_of(&self, other: &Denomination) -> bool {
+        other
+            .unit
+            .is_some_and(|unit| self.unit_spellings.contains(&unit))
+    }
+
+    fn is_price(&self, other: &Denomination) -> bool {
+        PRICE_UNITS.iter().any(|(symbols, face_units)| {
+            other.unit.is_some_and(|unit| row_contains(symbols, unit))
+                && !split_row(face_units).any(|unit| self.unit_spellings.contains(&unit))
+        })
+    }
+}
+
+/// `0,50 F` is `50c`.
+fn is_same_in_hundredths(first: Decimal, second: Decimal) -> bool {
+    let smaller = first.min(second);
+    smaller < Decimal::ONE && smaller * Decimal::ONE_HUNDRED == first.max(second)
+}
