@@ -112,20 +112,26 @@ function Legend({ hasMarker }: { hasMarker: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.legend}>
-      <View style={styles.legendEntry}>
-        <View style={styles.lineSymbol} />
-        <Text variant="small">Median, one copy</Text>
-      </View>
-      <View style={styles.legendEntry}>
-        <View style={styles.bandSymbol} />
-        <Text variant="small">Low to high</Text>
-      </View>
+      <LegendEntry symbol={<View style={styles.lineSymbol} />} label="Median, one copy" />
+      <LegendEntry symbol={<View style={styles.bandSymbol} />} label="Low to high" />
       {hasMarker && (
-        <View style={styles.legendEntry}>
-          <Diamond color="accentSecondary" />
-          <Text variant="small">Not comparable with earlier prices</Text>
-        </View>
+        <LegendEntry
+          symbol={<Diamond color="accentSecondary" />}
+          label="Not comparable with earlier prices"
+        />
       )}
+    </View>
+  );
+}
+
+function LegendEntry({ symbol, label }: { symbol: ReactElement; label: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.legendEntry}>
+      {symbol}
+      <Text variant="small" style={styles.legendLabel}>
+        {label}
+      </Text>
     </View>
   );
 }
@@ -141,7 +147,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xxs,
   },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  legendEntry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  legendLabel: { flexShrink: 1 },
   lineSymbol: { width: spacing.sm, height: spacing.xxs / 2, backgroundColor: colors.accent },
   bandSymbol: {
     width: spacing.sm,
