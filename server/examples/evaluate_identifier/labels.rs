@@ -83,6 +83,11 @@ fn parse_label(table: &Table, row: &StringRecord) -> anyhow::Result<Label> {
 
 fn parse_year(text: &str) -> anyhow::Result<i32> {
     let range = StampDetails::get_year_range();
-    let year = text.parse().ok().filter(|year| range.contains(year));
+    // Data frames export an integer column that has empty cells as "1893.0".
+    let year = text
+        .trim_end_matches(".0")
+        .parse()
+        .ok()
+        .filter(|year| range.contains(year));
     year.with_context(|| format!("year must be empty or an integer in {range:?}, got {text:?}"))
 }
