@@ -83,7 +83,10 @@ pub fn build_response_format() -> ResponseFormat {
 
 /// Parses the first JSON object in `text`, ignoring a Markdown fence or prose around it.
 pub fn parse_reply(text: &str) -> Result<IdentifierOutcome, ProviderError> {
-    let json = text.trim_start_matches(|character| character != '{');
+    let start_index = text
+        .find('{')
+        .ok_or_else(|| ProviderError::Failed("reply contains no JSON object".to_owned()))?;
+    let json = &text[start_index..];
     let reply =
         Reply::deserialize(&mut serde_json::Deserializer::from_str(json)).map_err(|error| {
             ProviderError::Failed(format!("reply does not match the schema: {error}"))
