@@ -11,7 +11,6 @@ import {
   createLaunchOptions,
   SERVER_DIRECTORY,
 } from './e2e/support/environment';
-import { PHONE } from './e2e/support/phones';
 
 /** Uses the PostgreSQL server of `.env` with a database of its own, and no real provider. */
 function createServerEnvironment(): Record<string, string> {
@@ -45,7 +44,6 @@ export default defineConfig({
   globalSetup: './e2e/support/build-bundle.ts',
   use: {
     baseURL: APP_URL,
-    viewport: PHONE.viewport,
     locale: 'en-US',
     timezoneId: 'UTC',
     actionTimeout: 20_000,

@@ -33,7 +33,7 @@ export function DevMenuHandle(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   handle: {
     position: 'absolute',
-    top: '45%',
+    top: '20%',
     right: 0,
     width: LENGTH,
     borderTopLeftRadius: radii.small,

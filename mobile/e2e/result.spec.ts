@@ -1,6 +1,6 @@
 import { listItems, openCollection } from './support/collection';
 import { expect, test } from './support/fixtures';
-import { SMALL_PHONE } from './support/phones';
+import { emulatePhone, SMALL_PHONE } from './support/phones';
 import { openPricedResult, openResult, openSaveForm, submitSaveForm } from './support/result';
 import { getIdentifyButton, importPhotos } from './support/scanning';
 
@@ -144,7 +144,7 @@ test('"Save and scan next" saves and returns to the camera', async ({ page, user
 });
 
 test('the save form can be submitted on a small screen', async ({ page, user }) => {
-  await page.setViewportSize(SMALL_PHONE.viewport);
+  await emulatePhone(page, SMALL_PHONE);
   await openPricedResult(page, user);
 
   await openSaveForm(page);

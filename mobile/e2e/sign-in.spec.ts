@@ -93,3 +93,9 @@ test('an unknown link leads back into the app', async ({ page }) => {
 
   await expect(page).toHaveURL('/scan');
 });
+
+test('a sign-in link does not replace the current session', async ({ page }) => {
+  await page.goto('/sign-in?email=other%40example.com&code=01234567');
+
+  await expect(page).toHaveURL(/\/scan/);
+});

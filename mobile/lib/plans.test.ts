@@ -1,4 +1,4 @@
-import { calculateSavingPercent, describeRenewalTerms, formatWeeklyCost } from '@/lib/plans';
+import { calculateSavingPercent, describeOffer, describeRenewalTerms } from '@/lib/plans';
 import { PLAN_OFFERS } from '@/test/fake-services';
 
 const [weeklyOffer, monthlyOffer, annualOffer] = PLAN_OFFERS;
@@ -19,8 +19,9 @@ it.each([
   [annualOffer, '$0.58 a week'],
   [monthlyOffer, '$1.38 a week'],
   [{ ...annualOffer, price: '4500', currency: 'JPY' }, '¥87 a week'],
-])('formats the weekly cost of %j as %s', (offer, expected) => {
-  expect(formatWeeklyCost(offer)).toBe(expected);
+  [{ ...annualOffer, trialDays: 7 }, '7 days free'],
+])('describes %j as %s', (offer, expected) => {
+  expect(describeOffer(offer)).toBe(expected);
 });
 
 it('states the length of a trial and the price after it', () => {

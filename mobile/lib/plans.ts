@@ -33,8 +33,14 @@ export function formatBilledPrice({ plan, price, currency }: PlanOffer): string 
   return `${formatAmount(price, currency)} ${PLAN_DETAILS[plan].period}`;
 }
 
-/** `$0.58 a week` */
-export function formatWeeklyCost(offer: PlanOffer): string {
+/** The free trial if there is one, otherwise the cost per week, such as `$0.58 a week`. */
+export function describeOffer(offer: PlanOffer): string {
+  if (offer.trialDays > 0) {
+    return `${formatCount(offer.trialDays, 'day')} free`;
+  }
+  if (offer.plan === 'weekly') {
+    return 'For one album';
+  }
   const { period, periodsPerYear } = PLAN_DETAILS.weekly;
   const weeklyCost = Math.round(calculateYearlyCost(offer) / periodsPerYear);
   return `${formatMoney(weeklyCost, offer.currency)} ${period}`;

@@ -54,7 +54,7 @@ describe('plans', () => {
   it('offers no purchase in a build without a store', async () => {
     await renderPaywall(unavailableBilling);
 
-    expect(await screen.findByText('Plans aren’t available right now')).toBeOnTheScreen();
+    expect(await screen.findByText('Plans aren’t available')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
   });
 

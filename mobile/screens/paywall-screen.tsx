@@ -21,6 +21,7 @@ import { useServices } from '@/contexts/services-context';
 import { useSession, useSubscription } from '@/contexts/session-context';
 import { useCheckout } from '@/hooks/use-checkout';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { describeRenewalTerms, sortOffers } from '@/lib/plans';
 import type { Plan } from '@/services/api/generated';
@@ -53,6 +54,7 @@ export function PaywallScreen(): ReactElement {
   const isOnline = useIsOnline();
   const goBack = useGoBack();
   const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const checkout = useCheckout();
   const plans = useQuery({
     queryKey: ['plans'],
@@ -101,7 +103,11 @@ export function PaywallScreen(): ReactElement {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen
+      header={header}
+      footer={!hasLargeText && footer}
+      contentStyle={!isNarrowScreen && styles.content}
+    >
       <Text variant={isNarrowScreen ? 'sectionTitle' : 'screenTitle'} accessibilityRole="header">
         Identify and value all your stamps.
       </Text>
@@ -119,11 +125,13 @@ export function PaywallScreen(): ReactElement {
         <StateView
           isCompact
           icon="storefront-outline"
-          title="Plans aren’t available right now"
-          message="The store can’t be reached. You can still view and edit your saved stamps."
+          title="Plans aren’t available"
+          message="The store can’t be reached right now. You can still view and edit your saved stamps."
           action={{ label: 'Try again', onPress: () => void plans.refetch() }}
         />
       )}
+      {/* With large text, a pinned footer would leave no room for the plans. */}
+      {hasLargeText && footer}
     </Screen>
   );
 }
@@ -131,5 +139,6 @@ export function PaywallScreen(): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   closeButton: { marginRight: -spacing.sm },
+  content: { gap: spacing.md, paddingTop: spacing.sm },
   terms: { paddingVertical: spacing.xxs },
 });

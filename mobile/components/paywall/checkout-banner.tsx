@@ -22,7 +22,7 @@ const BANNERS: Record<CheckoutStatus, ComponentProps<typeof Banner> | null> = {
   unconfirmed: {
     tone: 'warning',
     message: 'We couldn’t confirm your purchase yet',
-    detail: 'Tap Restore in a moment. You won’t be charged again.',
+    detail: 'Tap Restore to retry. You won’t pay twice.',
   },
   nothing_to_restore: {
     message: 'Nothing to restore',

@@ -8,11 +8,12 @@ import { Icon } from '@/components/ui/icon';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { formatAmount } from '@/lib/money';
 import {
   calculateSavingPercent,
+  describeOffer,
   formatBilledPrice,
-  formatWeeklyCost,
   PLAN_DETAILS,
 } from '@/lib/plans';
 import type { Plan } from '@/services/api/generated';
@@ -53,7 +54,14 @@ export function PlanListSkeleton(): ReactElement {
   return (
     <SkeletonGroup label="Loading plans" style={styles.list}>
       {Object.keys(PLAN_DETAILS).map((plan) => (
-        <Skeleton key={plan} height={CARD_HEIGHT} radius={radii.card} />
+        <Card key={plan} style={styles.card}>
+          <Skeleton width={sizes.iconLarge} height={sizes.iconLarge} radius={radii.full} />
+          <View style={styles.skeletonLines}>
+            <Skeleton width="45%" height={spacing.lg} />
+            <Skeleton width="35%" height={spacing.sm} />
+          </View>
+          <Skeleton width="20%" height={spacing.lg} />
+        </Card>
       ))}
     </SkeletonGroup>
   );
@@ -69,7 +77,8 @@ interface PlanCardProps {
 
 function PlanCard({ offer, savingPercent, isSelected, ...cardProps }: PlanCardProps): ReactElement {
   const { name, period } = PLAN_DETAILS[offer.plan];
-  const caption = offer.plan === 'weekly' ? 'For one album' : formatWeeklyCost(offer);
+  const caption = describeOffer(offer);
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card
@@ -86,7 +95,7 @@ function PlanCard({ offer, savingPercent, isSelected, ...cardProps }: PlanCardPr
         color={isSelected ? 'accent' : 'textSecondary'}
         size={sizes.iconLarge}
       />
-      <View style={styles.details}>
+      <View style={[styles.details, !hasLargeText && styles.detailsRow]}>
         <View style={styles.plan}>
           <View style={styles.titleRow}>
             <Text variant="cardTitle">{name}</Text>
@@ -96,7 +105,7 @@ function PlanCard({ offer, savingPercent, isSelected, ...cardProps }: PlanCardPr
           </View>
           <Text variant="caption">{caption}</Text>
         </View>
-        <View style={styles.price}>
+        <View style={!hasLargeText && styles.price}>
           <Text variant="cardTitle">{formatAmount(offer.price, offer.currency)}</Text>
           <Text variant="caption">{period}</Text>
         </View>
@@ -106,7 +115,7 @@ function PlanCard({ offer, savingPercent, isSelected, ...cardProps }: PlanCardPr
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.xs },
+  list: { gap: spacing.sm },
   card: {
     minHeight: CARD_HEIGHT,
     flexDirection: 'row',
@@ -115,7 +124,9 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: spacing.md,
   },
-  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  skeletonLines: { flex: 1, gap: spacing.xs },
+  details: { flex: 1, gap: spacing.xxs },
+  detailsRow: { flexDirection: 'row', justifyContent: 'space-between' },
   plan: { flexShrink: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   badge: { alignSelf: 'center' },

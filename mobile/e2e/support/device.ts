@@ -5,6 +5,7 @@ import type { BillingScenario } from '@/dev/fake-billing';
 import { API_URL_KEY, BILLING_SCENARIO_KEY, SECURE_STORE_PREFIX } from '@/dev/storage-keys';
 
 import { API_URL } from './environment';
+import { emulatePhone } from './phones';
 import type { TestUser } from './test-user';
 
 const API_PATTERN = `${API_URL}/**`;
@@ -22,6 +23,7 @@ export class Device {
   static async create(page: Page) {
     const device = new Device(page);
     page.on('pageerror', (error) => device.pageErrors.push(error));
+    await emulatePhone(page);
     await device.seedStorage({ [API_URL_KEY]: API_URL });
     await page.addInitScript((key) => {
       Object.defineProperty(navigator, 'onLine', {

@@ -1,26 +1,15 @@
-import type { CDPSession, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import path from 'node:path';
 
-import { PHONE, SMALL_PHONE } from './phones';
+import { emulatePhone, SMALL_PHONE } from './phones';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const LAYOUT_DELAY_MS = 700;
 const THEME_DELAY_MS = 250;
 
-// An override lasts only as long as the DevTools session that set it.
-const devToolsSessions = new WeakMap<Page, CDPSession>();
-
-async function emulatePhone(page: Page, { viewport, insets }: typeof PHONE) {
-  if (!devToolsSessions.has(page)) {
-    devToolsSessions.set(page, await page.context().newCDPSession(page));
-  }
-  await devToolsSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.setViewportSize(viewport);
+async function captureThemes(page: Page, name: string) {
   // Sheets and fades are animated in JavaScript, so Playwright cannot fast-forward them.
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-}
-
-async function captureThemes(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(THEME_DELAY_MS);
@@ -36,11 +25,11 @@ async function captureThemes(page: Page, name: string) {
  * A main screen is also saved at 320×568, as `<name>-small-<theme>.png`.
  */
 export async function captureScreen(page: Page, name: string, { isMainScreen = false } = {}) {
-  await emulatePhone(page, PHONE);
   await captureThemes(page, name);
   if (isMainScreen) {
     await emulatePhone(page, SMALL_PHONE);
     await captureThemes(page, `${name}-small`);
-    await emulatePhone(page, PHONE);
+    await emulatePhone(page);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
   }
 }

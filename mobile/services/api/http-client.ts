@@ -10,7 +10,7 @@ type RequestListener = (error: ApiError | null) => void;
 export const httpClient = axios.create({ timeout: DEFAULT_TIMEOUT_MS });
 
 const requestListeners = new Set<RequestListener>();
-let sessionController = new AbortController();
+const pendingRequests = new Set<AbortController>();
 
 export function setApiUrl(apiUrl: string): void {
   httpClient.defaults.baseURL = apiUrl;
@@ -18,8 +18,7 @@ export function setApiUrl(apiUrl: string): void {
 
 /** Cancels the requests in flight, so that no response reaches another session. */
 export function setSessionToken(token: string | null): void {
-  sessionController.abort();
-  sessionController = new AbortController();
+  pendingRequests.forEach((controller) => controller.abort());
   httpClient.defaults.headers.common.Authorization = token && `Bearer ${token}`;
 }
 
@@ -38,9 +37,11 @@ export async function sendRequest<T>(
   config: AxiosRequestConfig,
   options?: AxiosRequestConfig,
 ): Promise<T> {
+  const controller = new AbortController();
+  pendingRequests.add(controller);
   const signal = options?.signal
-    ? AbortSignal.any([sessionController.signal, options.signal as AbortSignal])
-    : sessionController.signal;
+    ? AbortSignal.any([controller.signal, options.signal as AbortSignal])
+    : controller.signal;
   try {
     const response = await httpClient.request<T>({ ...config, ...options, signal });
     notifyListeners(null);
@@ -49,5 +50,9 @@ export async function sendRequest<T>(
     const error = toApiError(cause);
     notifyListeners(error);
     throw error;
+  } finally {
+    pendingRequests.delete(controller);
+    // Expo's AbortSignal.any keeps its listener on `options.signal` until a signal aborts.
+    controller.abort();
   }
 }
