@@ -10,18 +10,15 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface BackHeaderProps {
-  /** Defaults to the name of the previous screen in the stack. */
-  label?: string;
   /** Replaces the default back navigation. */
   onBack?: () => void;
   trailing?: ReactNode;
 }
 
-/** The navigation bar of a pushed screen. The button's accessible name is "Back to <label>". */
-export function BackHeader({ label, onBack, trailing }: BackHeaderProps): ReactElement {
+/** The navigation bar of a pushed screen. Its back button names the previous screen. */
+export function BackHeader({ onBack, trailing }: BackHeaderProps): ReactElement {
   const goBack = useGoBack();
-  const previousScreenName = usePreviousScreenName();
-  const destination = label ?? previousScreenName;
+  const destination = usePreviousScreenName();
   return (
     <View style={styles.row}>
       <Touchable

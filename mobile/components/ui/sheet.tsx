@@ -13,7 +13,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/theme';
@@ -54,6 +54,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -120,7 +121,9 @@ export function Sheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      topInset={insets.top + spacing.sm}
+      topInset={insets.top}
+      // Keeps the position above 0, which the library ignores when the window is resized.
+      maxDynamicContentSize={windowHeight - insets.top - spacing.sm}
       enablePanDownToClose={!hasUnsavedChanges}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
