@@ -31,6 +31,12 @@ export default function SignedInLayout(): ReactElement | null {
                   name="crop"
                   options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
                 />
+                {/* The full-screen back swipe of iOS 26 would compete with scrubbing a chart. */}
+                <Stack.Screen name="history" options={{ fullScreenGestureEnabled: false }} />
+                <Stack.Screen
+                  name="stamps/[itemId]/index"
+                  options={{ fullScreenGestureEnabled: false }}
+                />
               </Stack>
               <ConsentSheet />
             </SheetProvider>
