@@ -74,7 +74,7 @@ export function DeleteAccountScreen(): ReactElement {
       <ConfirmDialog
         isOpen={isConfirming}
         title="Delete your account?"
-        message="Your collection can’t be recovered afterwards."
+        message="Your collection can’t be recovered afterwards. Any subscription continues until you cancel it in the store."
         confirmLabel="Delete permanently"
         isDestructive
         isLoading={deletion.isPending}

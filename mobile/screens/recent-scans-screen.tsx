@@ -20,12 +20,14 @@ import { useGoBack } from '@/hooks/use-go-back';
 function ListHeader(): ReactElement {
   const isOnline = useIsOnline();
   const { syncScans } = useScanQueueActions();
-  const hasSyncFailed = useScanState((state) => state.syncStatus === 'failed');
+  const isListIncomplete = useScanState(
+    ({ syncStatus, scans }) => syncStatus === 'failed' && scans.length > 0,
+  );
   return (
     <View style={styles.header}>
       <TitleHeader overline="Not saved yet" title="Recent scans" />
       <ScanStorageBanner />
-      {isOnline && hasSyncFailed && (
+      {isOnline && isListIncomplete && (
         <Banner
           tone="error"
           message="Scans from your other devices couldn’t be loaded."
@@ -37,15 +39,33 @@ function ListHeader(): ReactElement {
   );
 }
 
-function EmptyList({ isLoading }: { isLoading: boolean }): ReactElement {
+function EmptyList(): ReactElement {
   const goBack = useGoBack();
-  return isLoading ? (
-    <SkeletonGroup label="Loading your scans" style={styles.skeleton}>
-      <ItemRowSkeleton />
-      <ItemRowSkeleton />
-      <ItemRowSkeleton />
-    </SkeletonGroup>
-  ) : (
+  const isOnline = useIsOnline();
+  const { syncScans } = useScanQueueActions();
+  const syncStatus = useScanState((state) => state.syncStatus);
+
+  if (isOnline && syncStatus === 'pending') {
+    return (
+      <SkeletonGroup label="Loading your scans" style={styles.skeleton}>
+        <ItemRowSkeleton />
+        <ItemRowSkeleton />
+        <ItemRowSkeleton />
+      </SkeletonGroup>
+    );
+  }
+  if (isOnline && syncStatus === 'failed') {
+    return (
+      <StateView
+        tone="error"
+        icon="alert-circle-outline"
+        title="Couldn’t load your scans"
+        message="None are waiting on this phone, but there may be some from your other devices."
+        action={{ label: 'Try again', onPress: syncScans }}
+      />
+    );
+  }
+  return (
     <StateView
       icon="time-outline"
       title="Nothing waiting"
@@ -59,7 +79,6 @@ export function RecentScansScreen(): ReactElement {
   const isOnline = useIsOnline();
   const { discardScan, syncScans } = useScanQueueActions();
   const scans = useScanState((state) => state.scans);
-  const syncStatus = useScanState((state) => state.syncStatus);
   const [scanIdToDiscard, setScanIdToDiscard] = useState<string | null>(null);
 
   useEffect(() => {
@@ -88,7 +107,7 @@ export function RecentScansScreen(): ReactElement {
       ) : (
         <>
           <ListHeader />
-          <EmptyList isLoading={isOnline && syncStatus === 'pending'} />
+          <EmptyList />
         </>
       )}
       <ConfirmDialog

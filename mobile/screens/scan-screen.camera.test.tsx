@@ -50,6 +50,14 @@ describe('permission', () => {
     expect(services.system.openSettings).toHaveBeenCalled();
   });
 
+  it('can be requested again while the system allows it', async () => {
+    await renderScanScreen('denied');
+
+    await pressButton('Ask again');
+
+    expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
+  });
+
   it('is read again after a return from the system settings', async () => {
     await renderScanScreen('denied');
     await screen.findByText('Camera access is off');
@@ -92,7 +100,7 @@ describe('camera', () => {
 
     await fireEvent(getCamera(), 'mountError');
 
-    expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
+    expect(screen.getByText('Camera unavailable')).toBeOnTheScreen();
   });
 
   it('has the flash off until it is toggled', async () => {

@@ -11,7 +11,7 @@ export function useCameraPermissions() {
   const [status, setStatus] = useState(cameraDevice.permissionStatus);
   const requestPermission = async () => setStatus('granted');
   const refreshPermission = async () => setStatus(cameraDevice.permissionStatus);
-  return [{ status }, requestPermission, refreshPermission];
+  return [{ status, canAskAgain: true }, requestPermission, refreshPermission];
 }
 
 export function CameraView({ ref, onCameraReady, ...props }) {

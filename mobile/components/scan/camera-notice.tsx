@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { LabeledProgress } from '@/components/scan/labeled-progress';
 import type { Action } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { StateView } from '@/components/ui/state-view';
+import { TextButton } from '@/components/ui/text-button';
+import { spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import type { PhotoIntake } from '@/hooks/use-photo-intake';
 
 interface CameraNoticeProps {
@@ -11,25 +15,43 @@ interface CameraNoticeProps {
   title: string;
   message: string;
   action: Action;
+  secondaryAction?: Action;
   intake: PhotoIntake;
 }
 
 /** Replaces the camera when it cannot run, and offers import instead. */
-export function CameraNotice({ intake, ...stateProps }: CameraNoticeProps): ReactElement {
+export function CameraNotice({
+  intake,
+  secondaryAction,
+  ...stateProps
+}: CameraNoticeProps): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <>
-      <StateView
-        {...stateProps}
-        secondaryAction={{
-          label: 'Import photos',
-          icon: 'images-outline',
-          isLoading: intake.activeSource === 'library',
-          onPress: intake.importPhotos,
-        }}
-      />
+    <View style={styles.container}>
+      <StateView {...stateProps} isCompact={isNarrowScreen} style={styles.state} />
+      <View style={styles.alternatives}>
+        {secondaryAction && <TextButton {...secondaryAction} />}
+        <TextButton
+          label="Import photos"
+          icon="images-outline"
+          isLoading={intake.activeSource === 'library'}
+          onPress={intake.importPhotos}
+        />
+      </View>
       {intake.importProgress && (
         <LabeledProgress label="Preparing photos" {...intake.importProgress} />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  state: { flexGrow: 0, paddingVertical: 0 },
+  alternatives: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xl,
+  },
+});

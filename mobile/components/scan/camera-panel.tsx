@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { CameraNotice } from '@/components/scan/camera-notice';
 import { LiveCamera } from '@/components/scan/live-camera';
+import type { Action } from '@/components/ui/button';
 import { useServices } from '@/contexts/services-context';
 import type { CameraSettings } from '@/hooks/use-camera-settings';
 import { useIsForeground } from '@/hooks/use-is-foreground';
@@ -24,7 +25,7 @@ export function CameraPanel({ settings }: { settings: CameraSettings }): ReactEl
     return (
       <CameraNotice
         icon="camera-outline"
-        title="Photograph your stamps"
+        title="Use your camera"
         message="Perfora uses the camera to see a stamp and identify it. It only takes a photo when you press the shutter."
         action={{ label: 'Continue', onPress: requestPermission }}
         intake={intake}
@@ -32,12 +33,19 @@ export function CameraPanel({ settings }: { settings: CameraSettings }): ReactEl
     );
   }
   if (permission?.status === 'denied') {
+    // Android also reports an expired "Only this time" grant as denied; only a request renews it.
+    const requestAction: Action = {
+      label: 'Ask again',
+      icon: 'camera-outline',
+      onPress: requestPermission,
+    };
     return (
       <CameraNotice
         icon="videocam-off-outline"
         title="Camera access is off"
-        message="Perfora needs the camera to photograph your stamps. Turn it on in Settings, or import photos you already have."
+        message="Perfora needs the camera to photograph your stamps. Turn it on in Settings, or import photos instead."
         action={{ label: 'Open Settings', onPress: () => void system.openSettings() }}
+        secondaryAction={permission.canAskAgain ? requestAction : undefined}
         intake={intake}
       />
     );
@@ -46,7 +54,7 @@ export function CameraPanel({ settings }: { settings: CameraSettings }): ReactEl
     return (
       <CameraNotice
         icon="alert-circle-outline"
-        title="The camera didn’t start"
+        title="Camera unavailable"
         message="Another app may be using it. Try again, or import photos you already have."
         action={{ label: 'Try again', onPress: () => setHasMountError(false) }}
         intake={intake}

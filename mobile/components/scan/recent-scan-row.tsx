@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ConfidenceBadge } from '@/components/result/confidence-badge';
 import { ScanPhoto } from '@/components/scan/scan-photo';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
@@ -31,6 +32,9 @@ function ScanSummary({ scan }: { scan: ScanRecord }): ReactElement {
           {buildDefaultTitle(candidate)}
         </Text>
         <Text variant="caption">{joinDetails([candidate.country, candidate.year, age])}</Text>
+        <View style={styles.badge}>
+          <ConfidenceBadge candidate={candidate} />
+        </View>
       </>
     );
   }
@@ -113,6 +117,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingRight: spacing.xxs, marginBottom: spacing.xs },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1 },
+  badge: { alignItems: 'flex-start', marginTop: spacing.xxs },
   progress: { marginVertical: spacing.xs },
   spinner: { width: sizes.touchTarget },
 });

@@ -50,7 +50,7 @@ test('camera error', async ({ page }) => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('device in use'));
   });
   await page.goto('/scan');
-  await expect(page.getByText('The camera didn’t start')).toBeVisible();
+  await expect(page.getByText('Camera unavailable')).toBeVisible();
   await captureScreen(page, 'scan-camera-error');
 });
 
@@ -123,7 +123,7 @@ test('recent scans without a list', async ({ page }) => {
 
   await failRequests(page, '/scans');
   await page.reload();
-  await expect(page.getByText('couldn’t be loaded')).toBeVisible();
+  await expect(page.getByText('Couldn’t load your scans')).toBeVisible();
   await captureScreen(page, 'recent-error');
 
   await stallRequests(page, '/scans');

@@ -20,7 +20,7 @@ function describeFailure(failure: ScanFailure): ScanDescription {
     case 'timeout':
       return {
         title: 'Identification took too long',
-        detail: 'Your photo is kept. A second try usually works.',
+        detail: 'Your photo is kept. Try again.',
       };
     case 'provider_error':
       return {
@@ -67,6 +67,6 @@ export function describeScan({ status, failure }: ScanRecord): ScanDescription {
 /** Describes why a photo could not be added to the scan queue. */
 export function describePhotoError(error: unknown): string {
   return error instanceof UnreadablePhotoError
-    ? 'That file isn’t a photo Perfora can read.'
+    ? 'Perfora can’t read photos that are damaged or in an unsupported format.'
     : 'The photo couldn’t be saved. Free up some storage and try again.';
 }

@@ -79,11 +79,12 @@ export class ScanQueue {
     );
 
     await Promise.all(
-      records.map((record) =>
-        this.runJob(record.id, (signal) =>
-          this.jobLimiter.runTask(() => this.submitScan(record, signal)),
-        ),
-      ),
+      records.map((record) => {
+        const signal = this.registerJob(record.id);
+        return this.jobLimiter.runTask(() =>
+          this.finishJob(record.id, signal, this.submitScan(record, signal)),
+        );
+      }),
     );
   };
 
@@ -127,21 +128,28 @@ export class ScanQueue {
     this.store.setState({ syncStatus: 'synced' });
     for (const { id, serverScan } of merge.updatedRecords) {
       if (serverScan?.status === 'identifying') {
-        void this.runJob(id, (signal) => waitForOutcome(serverScan, signal));
+        const signal = this.registerJob(id);
+        void this.finishJob(id, signal, waitForOutcome(serverScan, signal));
       }
     }
     // A tombstone outlasts a failed deletion, so the next sync repeats it.
     await Promise.allSettled([write, ...merge.discardedIds.map((id) => deleteScan(id))]);
   }
 
-  private async runJob(
-    scanId: string,
-    fetchOutcome: (signal: AbortSignal) => Promise<Scan>,
-  ): Promise<void> {
+  private registerJob(scanId: string): AbortSignal {
     const controller = new AbortController();
     this.jobControllers.set(scanId, controller);
-    const [result] = await Promise.allSettled([fetchOutcome(controller.signal)]);
-    if (controller.signal.aborted) {
+    return controller.signal;
+  }
+
+  /** Stores the scan or the error that `outcome` settles with, unless the job was aborted. */
+  private async finishJob(
+    scanId: string,
+    signal: AbortSignal,
+    outcome: Promise<Scan>,
+  ): Promise<void> {
+    const [result] = await Promise.allSettled([outcome]);
+    if (signal.aborted) {
       return;
     }
     this.jobControllers.delete(scanId);
