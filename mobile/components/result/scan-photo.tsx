@@ -10,7 +10,7 @@ import { usePhotoUri } from '@/hooks/use-photo-uri';
 import type { Scan } from '@/services/api/generated';
 
 /** Small enough that the median price is visible without scrolling on a 568-point screen. */
-const WINDOW_HEIGHT_RATIO = 0.19;
+const WINDOW_HEIGHT_RATIO = 0.18;
 
 export function useScanPhotoHeight(): number {
   return Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);

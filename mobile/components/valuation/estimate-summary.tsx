@@ -54,14 +54,14 @@ export function EstimateSummary({ estimate }: { estimate: Estimate }): ReactElem
           formatAge(estimate.fetched_at),
         ])}
       </Text>
-      {getEstimateWarnings(estimate).map((warning) => (
+<View style={styles.warnings}>{getEstimateWarnings(estimate).map((warning) => (
         <View key={warning} style={styles.warning}>
           <Icon name="warning-outline" size={sizes.iconSmall} color="warning" />
           <Text variant="caption" color="warning" style={styles.warningText}>
             {warning}
           </Text>
         </View>
-      ))}
+      ))}</View>
     </FadeIn>
   );
 }
@@ -105,9 +105,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   marker: { position: 'absolute', marginLeft: -MARKER_SIZE / 2 },
   source: { marginTop: spacing.xs },
+  warnings: { alignSelf: 'center', maxWidth: '100%' },
   warning: {
     flexDirection: 'row',
-    justifyContent: 'center',
     gap: spacing.xs,
     marginTop: spacing.xs,
     paddingHorizontal: spacing.xs,

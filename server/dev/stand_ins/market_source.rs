@@ -165,12 +165,14 @@ fn build_comparable_offers(stamp: &SampleStamp, percentages: &[u32]) -> Vec<Offe
 
 fn convert_offers(offers: Vec<Offer>, stamp: &SampleStamp, config: &Config) -> Vec<Listing> {
     let image_url = config.build_public_url(&format!("/dev/samples/{}", stamp.file));
-    let convert_offer = |(title, price): Offer| Listing {
+    let convert_offer = |(index, (title, price)): (usize, Offer)| Listing {
+        // Stable, so that the second search does not add the same listings again.
+        external_id: format!("v1|{index}|0"),
         image_url: Some(image_url.to_string()),
         item_url: Url::parse_with_params("https://www.ebay.com/sch/i.html", [("_nkw", &title)])
             .expect("base URL is valid")
             .into(),
         ..build_listing(&title, price.round_dp(2))
     };
-    offers.into_iter().map(convert_offer).collect()
+    offers.into_iter().enumerate().map(convert_offer).collect()
 }
