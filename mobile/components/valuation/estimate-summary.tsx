@@ -54,14 +54,16 @@ export function EstimateSummary({ estimate }: { estimate: Estimate }): ReactElem
           formatAge(estimate.fetched_at),
         ])}
       </Text>
-<View style={styles.warnings}>{getEstimateWarnings(estimate).map((warning) => (
-        <View key={warning} style={styles.warning}>
-          <Icon name="warning-outline" size={sizes.iconSmall} color="warning" />
-          <Text variant="caption" color="warning" style={styles.warningText}>
-            {warning}
-          </Text>
-        </View>
-      ))}</View>
+      <View style={styles.warnings}>
+        {getEstimateWarnings(estimate).map((warning) => (
+          <View key={warning} style={styles.warning}>
+            <Icon name="warning-outline" size={sizes.iconSmall} color="warning" />
+            <Text variant="caption" color="warning" style={styles.warningText}>
+              {warning}
+            </Text>
+          </View>
+        ))}
+      </View>
     </FadeIn>
   );
 }
