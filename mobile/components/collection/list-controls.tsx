@@ -39,7 +39,13 @@ export function ListControls({ list }: ListControlsProps): ReactElement {
   return (
     <View style={styles.controls}>
       <SearchField label="Search your stamps" value={list.query} onChangeText={list.setQuery} />
-      <FilterChips sortOrder={list.sortOrder} countries={list.countries} selectedCountry={list.country} onSortOrderChange={list.setSortOrder} onCountryChange={list.setCountry} />
+      <FilterChips
+        sortOrder={list.sortOrder}
+        countries={list.countries}
+        selectedCountry={list.country}
+        onSortOrderChange={list.setSortOrder}
+        onCountryChange={list.setCountry}
+      />
       {isFiltered && list.matchingItems.length > 0 && <Subtotal list={list} />}
     </View>
   );

@@ -10,7 +10,9 @@ import { hasErrorCode } from '@/services/api/api-error';
 export function SyncErrorBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   // An `offline` error remains after reconnection until the next sync finishes.
-  const hasSyncError = useCollectionState(({ syncError }) => syncError !== null && !hasErrorCode(syncError, 'offline'));
+  const hasSyncError = useCollectionState(
+    ({ syncError }) => syncError !== null && !hasErrorCode(syncError, 'offline'),
+  );
   const retryAction = useSyncRetry();
   if (!isOnline || !hasSyncError) {
     return null;
