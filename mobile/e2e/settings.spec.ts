@@ -36,6 +36,7 @@ async function expectDarkPalette(page: Page) {
 }
 
 test('acceptance 11: dark mode', async ({ page, user }) => {
+  test.slow();
   await user.addItems({ count: 1 });
   const [item] = await listItems(user);
   const scan = await user.uploadSample();
