@@ -42,13 +42,15 @@ test('a failed purchase leaves the subscription unchanged', async ({ page, user,
 test('a purchase whose receipt was not delivered resumes Identify after reconnecting', async ({
   page,
 }) => {
-  const subscriptionRefresh = page.waitForResponse('**/subscription');
+  let isReceiptBlocked = true;
+  await page.route('**/subscription', (route, request) =>
+    isReceiptBlocked && request.method() === 'PUT' ? route.abort() : route.continue(),
+  );
   await getIdentifyButton(page).click();
-  await subscriptionRefresh;
-  await page.route('**/subscription', (route) => route.abort(), { times: 1 });
-
   await page.getByRole('button', { name: 'Subscribe' }).click();
-
   await expect(page.getByText('We couldn’t confirm your purchase yet')).toBeVisible();
+
+  isReceiptBlocked = false;
+
   await expect(page.getByText('92% confidence')).toBeVisible();
 });
