@@ -2,21 +2,25 @@
 
 use chrono::NaiveDate;
 use diesel::{
-    dsl::{count, count_star, sum},
     prelude::*,
+    sql_types::{self, Array, BigInt, Integer, Nullable, Numeric, Record, Text},
 };
 use diesel_async::RunQueryDsl;
 use rust_decimal::Decimal;
-use uuid::Uuid;
 
 use crate::{
-    database::Connection,
-    error::ApiError,
-    items::{CurrencyConverter, match_active_items},
-    money::round_money,
-    schema::collection_items,
-    users::User,
+    database::Connection, error::ApiError, items::CurrencyConverter, money::round_money,
+    schema::collection_items, users::User,
 };
+
+const SUBTOTALS_SQL: &str = "
+    SELECT currency, rate_date, count(*) AS item_count, count(unit_value) AS priced_count,
+           coalesce(sum(current_value), 0) AS stored_value,
+           array_agg((unit_value, quantity))
+               FILTER (WHERE currency <> $2 AND unit_value IS NOT NULL) AS items_to_convert
+    FROM collection_items
+    WHERE user_id = $1 AND deleted_at IS NULL
+    GROUP BY currency, rate_date";
 
 #[derive(Default)]
 pub struct Total {
@@ -28,87 +32,55 @@ pub struct Total {
     pub has_converted_values: bool,
 }
 
-/// The items that are stored in one currency.
-#[derive(Queryable)]
+/// The items that share one exchange rate.
+#[derive(QueryableByName)]
+#[diesel(table_name = collection_items)]
 struct Subtotal {
     currency: String,
-    value: Option<Decimal>,
-    item_count: i64,
-    priced_count: i64,
-}
-
-/// The copies that share one stored unit value.
-#[derive(Queryable)]
-struct UnitValueGroup {
-    unit_value: Decimal,
-    currency: String,
     rate_date: Option<NaiveDate>,
-    quantity: i64,
+    #[diesel(sql_type = BigInt)]
+    item_count: i64,
+    #[diesel(sql_type = BigInt)]
+    priced_count: i64,
+    #[diesel(sql_type = Numeric)]
+    stored_value: Decimal,
+    /// Unit value and quantity of each priced item; `None` if no value needs converting.
+    #[diesel(sql_type = Nullable<Array<Record<(Numeric, Integer)>>>)]
+    items_to_convert: Option<Vec<(Decimal, i32)>>,
 }
 
-/// Runs several statements: call it with the user's row locked or under repeatable read.
+impl Subtotal {
+    /// Each unit value is converted and rounded before it is multiplied. Converting `stored_value`
+    /// instead would make the total differ from the sum of the displayed item values.
+    fn calculate_value(&self, converter: &CurrencyConverter) -> anyhow::Result<Decimal> {
+        let Some(items) = &self.items_to_convert else {
+            return Ok(self.stored_value);
+        };
+        let mut value = Decimal::ZERO;
+        for &(unit_value, quantity) in items {
+            let unit_value =
+                converter.convert_amount(unit_value, &self.currency, self.rate_date)?;
+            value += unit_value * Decimal::from(quantity);
+        }
+        Ok(value)
+    }
+}
+
 pub async fn load_total(connection: &mut Connection, user: &User) -> Result<Total, ApiError> {
+    let subtotals: Vec<Subtotal> = diesel::sql_query(SUBTOTALS_SQL)
+        .bind::<sql_types::Uuid, _>(user.id)
+        .bind::<Text, _>(&user.currency)
+        .load(connection)
+        .await?;
+    let currencies = subtotals.iter().map(|row| row.currency.as_str()).collect();
+    let converter = CurrencyConverter::load(connection, currencies, &user.currency).await?;
     let mut total = Total::default();
-    for subtotal in load_subtotals(connection, user.id).await? {
+    for subtotal in &subtotals {
+        total.value += subtotal.calculate_value(&converter)?;
         total.item_count += subtotal.item_count;
         total.unpriced_count += subtotal.item_count - subtotal.priced_count;
-        match subtotal.value {
-            Some(value) if subtotal.currency == user.currency => total.value += value,
-            Some(_) => total.has_converted_values = true,
-            None => {}
-        }
-    }
-    if total.has_converted_values {
-        total.value += sum_converted_values(connection, user).await?;
+        total.has_converted_values |= subtotal.items_to_convert.is_some();
     }
     total.value = round_money(total.value, &user.currency);
     Ok(total)
-}
-
-async fn load_subtotals(connection: &mut Connection, user_id: Uuid) -> QueryResult<Vec<Subtotal>> {
-    collection_items::table
-        .filter(match_active_items(user_id))
-        .group_by(collection_items::currency)
-        .select((
-            collection_items::currency,
-            sum(collection_items::current_value),
-            count_star(),
-            count(collection_items::current_value),
-        ))
-        .load(connection)
-        .await
-}
-
-/// Each unit value is converted and rounded before it is multiplied. Converting a subtotal instead
-/// would make the total differ from the sum of the displayed item values.
-async fn sum_converted_values(
-    connection: &mut Connection,
-    user: &User,
-) -> Result<Decimal, ApiError> {
-    let groups: Vec<UnitValueGroup> = collection_items::table
-        .filter(match_active_items(user.id))
-        .filter(collection_items::currency.ne(&user.currency))
-        .filter(collection_items::unit_value.is_not_null())
-        .group_by((
-            collection_items::unit_value,
-            collection_items::currency,
-            collection_items::rate_date,
-        ))
-        .select((
-            collection_items::unit_value.assume_not_null(),
-            collection_items::currency,
-            collection_items::rate_date,
-            sum(collection_items::quantity).assume_not_null(),
-        ))
-        .load(connection)
-        .await?;
-    let currencies = groups.iter().map(|group| group.currency.as_str()).collect();
-    let converter = CurrencyConverter::load(connection, currencies, &user.currency).await?;
-    let mut value = Decimal::ZERO;
-    for group in &groups {
-        let unit_value =
-            converter.convert_amount(group.unit_value, &group.currency, group.rate_date)?;
-        value += unit_value * Decimal::from(group.quantity);
-    }
-    Ok(value)
 }

@@ -25,10 +25,9 @@ pub struct CurrencyConverter {
 impl CurrencyConverter {
     pub async fn load(
         connection: &mut Connection,
-        mut source_currencies: Vec<&str>,
+        source_currencies: Vec<&str>,
         target_currency: &str,
     ) -> QueryResult<Self> {
-        source_currencies.dedup();
         let currencies = source_currencies.into_iter().chain([target_currency]);
         Ok(Self {
             target_currency: target_currency.to_owned(),

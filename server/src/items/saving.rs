@@ -6,7 +6,7 @@ use diesel_async::{AsyncConnection, RunQueryDsl};
 use uuid::Uuid;
 
 use super::{
-    Item, ItemRow, ItemValue, NewItem, convert_item, load_item_row, match_active_items,
+    Item, ItemValue, NewItem, convert_item, load_item_row, match_active_items,
     rows::{ItemFields, UPDATED_AT_FRACTION_DIGITS},
 };
 use crate::{
@@ -32,10 +32,11 @@ pub async fn save_item(
     let item = connection
         .transaction(async |connection| {
             let user = lock_user(connection, user_id).await?;
-            let row = match find_scan_item(connection, user_id, new_item.scan_id).await? {
-                Some(row) => row,
+            let item_id = match find_scan_item_id(connection, user_id, new_item.scan_id).await? {
+                Some(item_id) => item_id,
                 None => insert_item(connection, &user, new_item).await?,
             };
+            let row = load_item_row(connection, user_id, item_id).await?;
             convert_item(connection, &user, row).await
         })
         .await?;
@@ -43,12 +44,13 @@ pub async fn save_item(
     Ok(item)
 }
 
-async fn find_scan_item(
+async fn find_scan_item_id(
     connection: &mut Connection,
     user_id: Uuid,
     scan_id: Uuid,
-) -> QueryResult<Option<ItemRow>> {
-    ItemRow::query()
+) -> QueryResult<Option<Uuid>> {
+    collection_items::table
+        .select(collection_items::id)
         .filter(collection_items::scan_id.eq(scan_id))
         .filter(collection_items::user_id.eq(user_id))
         .first(connection)
@@ -60,7 +62,7 @@ async fn insert_item(
     connection: &mut Connection,
     user: &User,
     new_item: &NewItem,
-) -> Result<ItemRow, ApiError> {
+) -> Result<Uuid, ApiError> {
     let scan = lock_scan(connection, user.id, new_item.scan_id).await?;
     let candidate = scan.get_selected_candidate()?;
     let fields = ItemFields::new(
@@ -99,7 +101,7 @@ async fn insert_item(
         bind_estimate(connection, estimate, item_id).await?;
     }
     mark_scan_saved(connection, scan.id).await?;
-    load_item_row(connection, user.id, item_id).await
+    Ok(item_id)
 }
 
 async fn load_displayed_estimate(
