@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Text } from '@/components/ui/text';
 import { themes } from '@/constants/theme';
 import { useAccount } from '@/contexts/session-context';
-import { apiMock, buildErrorBody } from '@/test/api-mock';
+import { apiMock, buildErrorBody, getRequestBodies } from '@/test/api-mock';
 import { buildAccount } from '@/test/builders/account';
 import {
   getCurrentSession,
@@ -39,6 +39,16 @@ it('refreshes the account when the app returns to the foreground', async () => {
   await returnToForeground();
 
   expect(await screen.findByText('EUR')).toBeOnTheScreen();
+});
+
+it("sends the device's time zone at start-up when the account has another", async () => {
+  apiMock.onGet('/account').reply(200, buildAccount({ time_zone: 'Europe/Oslo' }));
+
+  await renderWithProviders(<Currency />);
+
+  await waitFor(() =>
+    expect(getRequestBodies('patch', '/account')).toEqual([{ time_zone: 'UTC' }]),
+  );
 });
 
 it('signs out after a 401', async () => {

@@ -52,10 +52,10 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
 
   useEffect(() => {
     if (isOnline && session?.token) {
-      void accountService.refresh();
+      void accountService.refreshAndSendTimeZone();
     }
   }, [isOnline, session?.token, accountService]);
-  useOnForeground(() => void accountService.refresh());
+  useOnForeground(() => void accountService.refreshAndSendTimeZone());
 
   const value = useMemo<SessionContextValue>(
     () => ({

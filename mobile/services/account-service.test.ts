@@ -23,12 +23,12 @@ describe('refresh', () => {
     expect(store.getSession().account.currency).toBe('EUR');
   });
 
-  it("sends the device's time zone when the account has another", async () => {
+  it('keeps the time zone that another device has set', async () => {
     apiMock.onGet('/account').reply(200, buildAccount({ time_zone: 'Europe/Oslo' }));
 
     await accountService.refresh();
 
-    expect(getRequestBodies('patch', '/account')).toEqual([{ time_zone: 'UTC' }]);
+    expect(getRequestBodies('patch', '/account')).toEqual([]);
   });
 
   it('submits the receipt of a renewal that the server has not seen', async () => {
@@ -97,6 +97,7 @@ describe('update', () => {
   });
 
   it('does not send a queued change after the session has ended', async () => {
+    void accountService.refresh();
     const update = accountService.update({ has_ai_consent: true });
 
     void store.expire();

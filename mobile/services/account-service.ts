@@ -11,11 +11,12 @@ import {
   type AccountUpdate,
 } from '@/services/api/generated';
 import type { Billing, Purchase } from '@/services/billing';
+import { ConcurrencyLimiter } from '@/services/concurrency-limiter';
 import type { Session, SessionStore } from '@/services/session-store';
 
-/** Keeps the session's cached account and subscription in step with the server and the store. */
+/** Keeps the session's cached account and subscription synchronized with the server and the store. */
 export class AccountService {
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly limiter = new ConcurrencyLimiter(1);
 
   constructor(
     private readonly store: SessionStore,
@@ -27,6 +28,17 @@ export class AccountService {
     await Promise.allSettled([
       this.enqueue((session) => this.refreshAccount(session)),
       this.refreshSubscription(),
+    ]);
+  }
+
+  /**
+   * The server dates the daily snapshots in the account's time zone. Never call this for a server
+   * event: two devices in different time zones would overwrite each other in an endless loop.
+   */
+  async refreshAndSendTimeZone(): Promise<void> {
+    await Promise.allSettled([
+      this.refresh(),
+      this.enqueue((session) => this.sendTimeZone(session)),
     ]);
   }
 
@@ -66,8 +78,9 @@ export class AccountService {
   private async refreshAccount({ unsentTheme }: Session): Promise<void> {
     const account = await (unsentTheme ? updateAccount({ theme: unsentTheme }) : getAccount());
     this.cacheAccount(account);
+  }
 
-    // The server dates the daily snapshots in the account's time zone.
+  private async sendTimeZone({ account }: Session): Promise<void> {
     const { timeZone } = getCalendars()[0];
     if (timeZone && timeZone !== account.time_zone) {
       this.cacheAccount(await updateAccount({ time_zone: timeZone }));
@@ -96,14 +109,12 @@ export class AccountService {
   /** Runs tasks one at a time, so that an older response never overwrites a newer one. */
   private enqueue<T>(task: (session: Session) => Promise<T>): Promise<T> {
     const token = this.store.getSession()?.token;
-    const result = this.lastTask.then(() => {
+    return this.limiter.runTask(() => {
       const session = this.store.getSession();
       if (!session || session.token !== token) {
         throw new ApiError('cancelled');
       }
       return task(session);
     });
-    this.lastTask = result.catch(() => {});
-    return result;
   }
 }
