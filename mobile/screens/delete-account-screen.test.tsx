@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { DeleteAccountScreen } from '@/screens/delete-account-screen';
+import { getAccount } from '@/services/api/generated';
 import { apiMock, buildErrorBody } from '@/test/api-mock';
 import { buildItem } from '@/test/builders/item';
 import { pressButton } from '@/test/press-button';
@@ -46,6 +47,20 @@ it('signs out and clears the device after the deletion', async () => {
 
   await screen.findByText('Your account has been deleted.');
   expect(getCurrentSession()).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it('clears the device when another request gets its 401 before the response arrives', async () => {
+  await renderDeleteAccount();
+  apiMock.onDelete('/account').reply(async () => {
+    apiMock.onGet('/account').reply(401, buildErrorBody('unauthorized'));
+    await getAccount().catch(() => {});
+    return [204];
+  });
+
+  await confirmDeletion();
+
+  await screen.findByText('Your account has been deleted.');
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { useIsOnline } from '@/contexts/connectivity-context';
 import { useSession, useSubscription } from '@/contexts/session-context';
 import { useToast } from '@/contexts/toast-context';
+import { hasErrorCode } from '@/services/api/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { deleteAccount } from '@/services/api/generated';
 
@@ -23,7 +24,10 @@ export function DeleteAccountScreen(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     mutationFn: async () => {
-      await deleteAccount();
+      await deleteAccount().catch((error: unknown) => {
+        // The server revokes the session before it responds, so a 401 elsewhere can cancel this.
+        if (!hasErrorCode(error, 'cancelled')) throw error;
+      });
       await signOut();
       showToast('Your account has been deleted.');
     },
