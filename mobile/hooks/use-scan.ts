@@ -9,7 +9,7 @@ export function getScanQueryKey(scanId: string): QueryKey {
   return ['scan', scanId];
 }
 
-/** The server's copy of a scan. One that the scan queue has identified needs no request. */
+/** The server's copy of a scan. One that the scan queue has identified shows without waiting. */
 export function useScan(scanId: string): UseQueryResult<Scan> {
   const record = useScanRecord(scanId);
   const { updateIdentifiedScan } = useScanQueueActions();
@@ -19,6 +19,8 @@ export function useScan(scanId: string): UseQueryResult<Scan> {
     queryFn: ({ signal }) => getScan(scanId, { signal }),
     initialData: identifiedScan ?? undefined,
     staleTime: MINUTE_MS,
+    // The server prices its selected candidate, which another device may have changed.
+    refetchOnMount: 'always',
   });
 
   useEffect(() => {

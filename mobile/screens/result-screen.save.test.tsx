@@ -160,6 +160,19 @@ it('applies notes that were typed after a lost response', async () => {
   await waitFor(() => expect(server.getItem('item-1').notes).toBe('Album 2'));
 });
 
+it('keeps the notes with which another device has saved the scan', async () => {
+  const server = await openSaveForm();
+  server.putItem(buildItem({ id: 'item-1', notes: 'From the tablet' }));
+  apiMock.onPost(/^\/items$/).reply(200, server.getItem('item-1'));
+  await typeText('Quantity', '3');
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(server.getItem('item-1')).toMatchObject({ quantity: 3, notes: 'From the tablet' }),
+  );
+});
+
 it('prices again when the server rejects the estimate', async () => {
   apiMock.onPost('/items').replyOnce(409, buildErrorBody('estimate_mismatch'));
   await openSaveForm({ valuations: [buildValuation(), secondValuation] });

@@ -45,6 +45,7 @@ export function SaveSheet({
   const saveMutation = useSaveScan({
     scanId,
     estimateId: estimateState.estimate?.id,
+    dirtyFields,
     onEstimateMismatch: reloadValuation,
   });
 
