@@ -1,6 +1,31 @@
-import { defineConfig } from 'orval';
+import { defineConfig, type OpenApiDocument } from 'orval';
 
 const input = '../server/openapi.json';
+
+interface ObjectSchema {
+  $ref?: string;
+  allOf?: ObjectSchema[];
+  properties?: object;
+  required?: string[];
+}
+
+/** `allOf` generates a zod intersection, which more than doubles the time to load the items. */
+function flattenAllOf(document: OpenApiDocument): OpenApiDocument {
+  const schemas = document.components?.schemas as Record<string, ObjectSchema>;
+  for (const schema of Object.values(schemas)) {
+    if (!schema.allOf) continue;
+    const parts = schema.allOf.map((part) =>
+      part.$ref ? schemas[part.$ref.replace('#/components/schemas/', '')] : part,
+    );
+    Object.assign(schema, {
+      type: 'object',
+      properties: Object.assign({}, ...parts.map((part) => part?.properties)),
+      required: parts.flatMap((part) => part?.required ?? []),
+    });
+    delete schema.allOf;
+  }
+  return document;
+}
 
 export default defineConfig({
   client: {
@@ -13,7 +38,7 @@ export default defineConfig({
   },
   // The zod schemas validate API data that is read back from device storage.
   schemas: {
-    input,
+    input: { target: input, override: { transformer: flattenAllOf } },
     output: {
       target: 'services/api/generated/schemas.ts',
       client: 'zod',

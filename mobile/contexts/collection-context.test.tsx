@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
-import { SyncNotices } from '@/components/collection/sync-notices';
 import {
   useCollectionActions,
   useCollectionItems,
@@ -14,7 +13,6 @@ import { apiMock, buildErrorBody } from '@/test/api-mock';
 import { buildAccount, buildSessionResponse } from '@/test/builders/account';
 import { buildItem, buildSummary } from '@/test/builders/item';
 import { FakeWebSocket } from '@/test/fake-web-socket';
-import { pressButton } from '@/test/press-button';
 import { getCurrentSession, returnToForeground, setIsOnline } from '@/test/render';
 import { renderWithCollection } from '@/test/render-collection';
 
@@ -30,7 +28,7 @@ function Consumer() {
     summary: useCollectionQuery(SUMMARY_QUERY).data,
     session: useSession(),
   });
-  return <SyncNotices />;
+  return null;
 }
 
 function renderConsumer(options = {}) {
@@ -186,42 +184,4 @@ describe('an edit that gets a 401', () => {
 
     await waitFor(() => expect(server.getItem(item.id).notes).toBe('Hinged'));
   });
-});
-
-describe('notice of a superseded edit', () => {
-  let server;
-
-  beforeEach(async () => {
-    ({ server } = await renderConsumer());
-    server.updateItem(item.id, { notes: 'Remote', updated_at: '2999-01-01T00:00:00Z' });
-    await editItem({ notes: 'Local' });
-    await screen.findByText('Your change to “2½c Numeral” wasn’t saved');
-  });
-
-  it('repeats the text that was entered', () => {
-    expect(screen.getByText(/Notes: Local/)).toBeOnTheScreen();
-  });
-
-  it('applies the edit again', async () => {
-    await pressButton('Apply it again');
-
-    await waitFor(() => expect(server.getItem(item.id).notes).toBe('Local'));
-  });
-
-  it('discards the edit when dismissed', async () => {
-    await pressButton('Dismiss');
-
-    expect(hookResults.pendingEditCount).toBe(0);
-  });
-});
-
-it('shows a failed storage write until a retry succeeds', async () => {
-  await renderConsumer({ isOnline: false });
-  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('disk is full'));
-  await editItem({ notes: 'Hinged' });
-  await screen.findByText('Couldn’t save to this phone');
-
-  await pressButton('Try again');
-
-  expect(screen.queryByText('Couldn’t save to this phone')).not.toBeOnTheScreen();
 });

@@ -93,9 +93,11 @@ export function useCollectionStatus(): 'loading' | 'error' | 'ready' {
   });
 }
 
-/** Counts the edits that exist on this device only, failed ones included. */
+/** Counts the edits that exist on this device only, failed and unreadable ones included. */
 export function usePendingEditCount(): number {
-  return useCollectionState((state) => state.pendingEdits.length + state.failedEdits.length);
+  return useCollectionState(
+    (state) => state.pendingEdits.length + state.failedEdits.length + state.unreadableEditCount,
+  );
 }
 
 export function useCollectionActions(): CollectionActions {

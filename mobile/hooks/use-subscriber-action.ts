@@ -1,5 +1,5 @@
 import { useAccessGate, type AccessRequest } from '@/contexts/access-gate-context';
-import { hasErrorCode } from '@/services/api/api-error';
+import { isAccessDenied } from '@/services/api/api-error';
 
 /** Resolves to the result of `action`, or to null if the user is offline or declines. */
 type RunAsSubscriber = <T>(action: () => Promise<T>) => Promise<T | null>;
@@ -15,7 +15,7 @@ export function useSubscriberAction(
 
   return (action) =>
     runIfAllowed(action).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'subscription_required', 'consent_required')) {
+      if (!isAccessDenied(error)) {
         throw error;
       }
       return runIfAllowed(action);

@@ -9,6 +9,7 @@ import type { UserStorage } from '@/services/user-storage';
 export class PersistentMap<T extends { id: string }> {
   private readonly values = new Map<string, T>();
   private readonly dirtyIds = new Set<string>();
+  private unreadableIds: string[] = [];
 
   constructor(
     private readonly storage: UserStorage,
@@ -16,11 +17,20 @@ export class PersistentMap<T extends { id: string }> {
     private readonly schema: ZodType<T>,
   ) {}
 
-  /** Reads the stored entries. The next `flush` removes the invalid ones. */
+  /** Reads the stored entries. Unreadable ones stay in storage until `deleteUnreadable`. */
   async load(): Promise<void> {
     const { values, invalidKeys } = await this.storage.readAll(this.keyPrefix, this.schema);
     values.forEach((value) => this.values.set(value.id, value));
-    invalidKeys.forEach((key) => this.dirtyIds.add(key.slice(this.keyPrefix.length)));
+    this.unreadableIds = invalidKeys.map((key) => key.slice(this.keyPrefix.length));
+  }
+
+  countUnreadable(): number {
+    return this.unreadableIds.length;
+  }
+
+  deleteUnreadable(): void {
+    this.unreadableIds.forEach((id) => this.dirtyIds.add(id));
+    this.unreadableIds = [];
   }
 
   get(id: string): T | undefined {

@@ -9,6 +9,7 @@ import {
 } from '@/services/api/generated';
 import * as schemas from '@/services/api/generated/schemas';
 import { setSessionToken } from '@/services/api/http-client';
+import { ObservableStore } from '@/services/observable-store';
 import type { Services } from '@/services/services';
 import { UserStorage } from '@/services/user-storage';
 
@@ -23,7 +24,7 @@ const profileSchema = z.object({
 });
 
 /** The part of a session that is cached from the server. */
-export interface Profile {
+interface Profile {
   account: Account;
   subscription: Subscription | null;
   /** A theme chosen on this device that the server has not acknowledged. */
@@ -42,20 +43,12 @@ export interface SessionState {
 }
 
 /** Holds the current session and persists it: the token in the secure store, the rest per user. */
-export class SessionStore {
-  private state: SessionState = { status: 'restoring', session: null };
-  private readonly listeners = new Set<() => void>();
+export class SessionStore extends ObservableStore<SessionState> {
+  constructor(private readonly services: Pick<Services, 'secureStore' | 'fileStore'>) {
+    super({ status: 'restoring', session: null });
+  }
 
-  constructor(private readonly services: Pick<Services, 'secureStore' | 'fileStore'>) {}
-
-  readonly getState = (): SessionState => this.state;
-
-  readonly getSession = (): Session | null => this.state.session;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly getSession = (): Session | null => this.getState().session;
 
   /** Loads the stored session without a network call. An unreadable one counts as none. */
   async restore(): Promise<void> {
@@ -85,18 +78,19 @@ export class SessionStore {
 
   /** Ends the session after a 401. The user's queue and photos stay for their next sign-in. */
   async expire(): Promise<void> {
-    if (this.state.session) {
+    if (this.getSession()) {
       this.switchSession({ status: 'expired', session: null });
       await this.services.secureStore.deleteItemAsync(CREDENTIALS_KEY);
     }
   }
 
   updateProfile(changes: Partial<Profile>): void {
-    if (!this.state.session) {
+    const previousSession = this.getSession();
+    if (!previousSession) {
       return;
     }
-    const session = { ...this.state.session, ...changes };
-    this.setState({ status: 'signed_in', session });
+    const session = { ...previousSession, ...changes };
+    this.setState({ session });
     const { token, storage, ...profile } = session;
     // The profile is fetched again at each start, so a failed write only leaves it out of date.
     storage.write(PROFILE_KEY, profile).catch(() => {});
@@ -117,10 +111,5 @@ export class SessionStore {
   private switchSession(state: SessionState): void {
     setSessionToken(state.session?.token ?? null);
     this.setState(state);
-  }
-
-  private setState(state: SessionState): void {
-    this.state = state;
-    this.listeners.forEach((listener) => listener());
   }
 }

@@ -3,8 +3,12 @@ import { z } from 'zod';
 
 import { UserStorage } from '@/services/user-storage';
 
-const storage = new UserStorage('user-1');
 const otherStorage = new UserStorage('user-10');
+let storage;
+
+beforeEach(() => {
+  storage = new UserStorage('user-1');
+});
 
 it('reads the value that was written', async () => {
   await storage.write('cursor', 7);
@@ -48,4 +52,12 @@ it("removes all of one user's entries and none of another's", async () => {
   await storage.removeAll();
 
   expect(await AsyncStorage.getAllKeys()).toEqual(['users/user-10/cursor']);
+});
+
+it('discards a write that follows the removal of all entries', async () => {
+  await storage.removeAll();
+
+  await storage.write('cursor', 1);
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

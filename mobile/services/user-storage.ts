@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ZodType } from 'zod';
 
-/** Increment when stored values change meaning. Entries of another version read as invalid. */
+/** Entries of another version read as invalid, so an increment needs a migration. */
 const FORMAT_VERSION = 1;
 
-export interface StoredEntries<T> {
+interface StoredEntries<T> {
   values: T[];
   /** The keys of entries that are corrupt, fail the schema or have another format version. */
   invalidKeys: string[];
@@ -28,6 +28,7 @@ export class UserStorage {
   /** The `FileStore` directory that holds all of this user's files. */
   readonly directory: string;
   private readonly keyPrefix: string;
+  private isRemoved = false;
 
   constructor(userId: string) {
     this.directory = `users/${userId}`;
@@ -61,7 +62,7 @@ export class UserStorage {
 
   async writeMany(entries: [key: string, value: unknown][]): Promise<void> {
     // AsyncStorage rejects an empty batch.
-    if (entries.length > 0) {
+    if (entries.length > 0 && !this.isRemoved) {
       await AsyncStorage.multiSet(
         entries.map(([key, value]) => [this.keyPrefix + key, serializeEntry(value)]),
       );
@@ -74,9 +75,10 @@ export class UserStorage {
     }
   }
 
-  /** Removes every entry whose key starts with `prefix`; by default, all of this user's. */
-  async removeAll(prefix = ''): Promise<void> {
-    await this.removeMany(await this.listKeys(prefix));
+  /** Also discards later writes to this instance, so that a task in progress restores nothing. */
+  async removeAll(): Promise<void> {
+    this.isRemoved = true;
+    await this.removeMany(await this.listKeys(''));
   }
 
   private async listKeys(prefix: string): Promise<string[]> {

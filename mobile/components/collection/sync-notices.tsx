@@ -15,8 +15,10 @@ interface SyncNoticesProps {
 
 /** Reports a failed storage write and the edits that the server did not apply. */
 export function SyncNotices({ itemId }: SyncNoticesProps): ReactElement {
-  const { reapplyEdit, discardEdit, retryStorageWrite } = useCollectionActions();
+  const { reapplyEdit, discardEdit, discardUnreadableEdits, retryStorageWrite } =
+    useCollectionActions();
   const hasStorageError = useCollectionState((state) => state.hasStorageError);
+  const unreadableEditCount = useCollectionState((state) => state.unreadableEditCount);
   const failedEdits = useCollectionState((state) => state.failedEdits).filter(
     (edit) => itemId === undefined || edit.itemId === itemId,
   );
@@ -30,6 +32,14 @@ export function SyncNotices({ itemId }: SyncNoticesProps): ReactElement {
           message="Couldn’t save to this phone"
           detail="Its storage may be full. Changes that haven’t synced will be lost if you close Perfora."
           action={{ label: 'Try again', onPress: retryStorageWrite }}
+        />
+      )}
+      {unreadableEditCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatCount(unreadableEditCount, 'change')} made on this phone couldn’t be read`}
+          detail="Check the stamps you edited last, and enter anything that’s missing again."
+          onDismiss={discardUnreadableEdits}
         />
       )}
       {failedEdits.slice(0, MAX_VISIBLE_EDITS).map((edit) => (

@@ -23,6 +23,11 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Whether the server refused the request for lack of a subscription or of consent. */
+export function isAccessDenied(error: unknown): boolean {
+  return hasErrorCode(error, 'subscription_required', 'consent_required');
+}
+
 /** Converts what axios rejects with to an `ApiError`. */
 export function toApiError(error: unknown): ApiError {
   if (isCancel(error)) {

@@ -15,6 +15,7 @@ export interface CollectionActions {
   restoreItem: (item: Item, changes: ItemChanges) => void;
   reapplyEdit: (edit: FailedEdit) => void;
   discardEdit: (edit: FailedEdit) => void;
+  discardUnreadableEdits: () => void;
   retryStorageWrite: () => Promise<void>;
   sync: () => Promise<void>;
 }
@@ -44,6 +45,7 @@ export function createCollectionActions(
       void sync();
     },
     discardEdit: (edit) => store.discardEdit(edit),
+    discardUnreadableEdits: () => store.discardUnreadableEdits(),
     retryStorageWrite: store.flush,
     sync,
   };

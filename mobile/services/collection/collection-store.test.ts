@@ -81,18 +81,29 @@ it('rewrites no other item for an edit', async () => {
   expect(keys).not.toContain(`items/${otherItem.id}`);
 });
 
-it.each([
+describe.each([
   ['is corrupt', '{"version":'],
   ['has another format version', JSON.stringify({ version: 0, value: item })],
   ['has another currency', JSON.stringify({ version: 1, value: { ...item, currency: 'EUR' } })],
-])('downloads an item again whose entry %s', async (_fault, entry) => {
-  await AsyncStorage.setItem(`${device.storage.directory}/items/${item.id}`, entry);
-  await device.restart();
-  expect(device.getItem(item.id)).toBeUndefined();
+])('an item whose entry %s', (_fault, entry) => {
+  beforeEach(async () => {
+    await AsyncStorage.setItem(`${device.storage.directory}/items/${item.id}`, entry);
+    await device.restart();
+  });
 
-  await device.sync();
+  it('is not displayed', () => {
+    expect(device.getItem(item.id)).toBeUndefined();
+  });
 
-  expect(device.getItem(item.id)).toEqual(server.getItem(item.id));
+  it('makes the collection count as not downloaded, so that no partial total shows', () => {
+    expect(device.getState().syncedAt).toBeNull();
+  });
+
+  it('is downloaded again', async () => {
+    await device.sync();
+
+    expect(device.getItem(item.id)).toEqual(server.getItem(item.id));
+  });
 });
 
 describe('a failed storage write', () => {

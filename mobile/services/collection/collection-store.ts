@@ -2,6 +2,7 @@ import { applyChanges, omitUnchangedFields, type ItemChanges } from '@/lib/item-
 import type { Item, ItemEditResult, ItemPage } from '@/services/api/generated';
 import { EditQueue, type Edit, type FailedEdit } from '@/services/collection/edit-queue';
 import { ItemCache } from '@/services/collection/item-cache';
+import { ObservableStore } from '@/services/observable-store';
 import { createSerialRunner } from '@/services/serial-runner';
 import type { UserStorage } from '@/services/user-storage';
 
@@ -16,6 +17,8 @@ export interface CollectionState {
   syncedAt: number | null;
   pendingEdits: Edit[];
   failedEdits: FailedEdit[];
+  /** Stored edits that are corrupt or in an unknown format. They stay until the user discards them. */
+  unreadableEditCount: number;
   hasStorageError: boolean;
   /** The error of the last sync, or null if it succeeded. */
   syncError: unknown;
@@ -35,37 +38,29 @@ function reuseIfEqual<T>(previous: T[], next: T[]): T[] {
 }
 
 /** This device's copy of the collection. Each change shows at once and is then written to storage. */
-export class CollectionStore {
+export class CollectionStore extends ObservableStore<CollectionState> {
   private readonly cache: ItemCache;
   private readonly queue: EditQueue;
   private readonly getNow: () => number;
-  private readonly listeners = new Set<() => void>();
   private readonly appliedEdits = new WeakMap<Edit, { input: Item; output: Item }>();
-  private state: CollectionState;
   private loadPromise: Promise<void> | undefined;
 
   constructor({ storage, currency, getNow = () => Date.now() }: CollectionStoreOptions) {
-    this.cache = new ItemCache(storage, currency);
-    this.queue = new EditQueue(storage);
-    this.getNow = getNow;
-    this.state = {
+    super({
       isLoaded: false,
       items: [],
       currency,
       syncedAt: null,
       pendingEdits: [],
       failedEdits: [],
+      unreadableEditCount: 0,
       hasStorageError: false,
       syncError: null,
-    };
+    });
+    this.cache = new ItemCache(storage, currency);
+    this.queue = new EditQueue(storage);
+    this.getNow = getNow;
   }
-
-  getState = (): CollectionState => this.state;
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Reads the storage once, and must resolve before any change. Never rejects. */
   load(): Promise<void> {
@@ -104,7 +99,7 @@ export class CollectionStore {
 
   /** Queues the fields of `values` that differ from the displayed item. */
   editItem(itemId: string, values: ItemChanges): void {
-    const item = this.state.items.find(({ id }) => id === itemId);
+    const item = this.getState().items.find(({ id }) => id === itemId);
     const changes = item && omitUnchangedFields(values, item);
     if (item && changes) {
       this.queue.enqueue(item, changes, this.getNow());
@@ -125,6 +120,11 @@ export class CollectionStore {
 
   discardEdit(edit: FailedEdit): void {
     this.queue.remove(edit);
+    this.commit();
+  }
+
+  discardUnreadableEdits(): void {
+    this.queue.removeUnreadable();
     this.commit();
   }
 
@@ -183,16 +183,16 @@ export class CollectionStore {
 
   private publish(status?: Partial<CollectionState>): void {
     const pendingEdits = this.queue.getPending();
-    this.state = {
-      ...this.state,
+    const previous = this.getState();
+    this.setState({
       ...status,
-      items: reuseIfEqual(this.state.items, this.buildDisplayedItems(pendingEdits)),
+      items: reuseIfEqual(previous.items, this.buildDisplayedItems(pendingEdits)),
       currency: this.cache.currency,
       syncedAt: this.cache.syncedAt,
-      pendingEdits: reuseIfEqual(this.state.pendingEdits, pendingEdits),
-      failedEdits: reuseIfEqual(this.state.failedEdits, this.queue.getFailed()),
-    };
-    this.listeners.forEach((listener) => listener());
+      pendingEdits: reuseIfEqual(previous.pendingEdits, pendingEdits),
+      failedEdits: reuseIfEqual(previous.failedEdits, this.queue.getFailed()),
+      unreadableEditCount: this.queue.countUnreadable(),
+    });
   }
 
   private buildDisplayedItems(pendingEdits: Edit[]): Item[] {

@@ -19,7 +19,7 @@ const editSchema = z.object({
 });
 
 export type Edit = z.infer<typeof editSchema>;
-export type EditFailure = NonNullable<Edit['failure']>;
+type EditFailure = NonNullable<Edit['failure']>;
 export type FailedEdit = Edit & { failure: EditFailure };
 
 /** The edits that the server has not applied. A failed edit stays until the user resolves it. */
@@ -45,6 +45,14 @@ export class EditQueue {
 
   getFailed(): FailedEdit[] {
     return this.getSorted().filter((edit): edit is FailedEdit => edit.failure !== null);
+  }
+
+  countUnreadable(): number {
+    return this.edits.countUnreadable();
+  }
+
+  removeUnreadable(): void {
+    this.edits.deleteUnreadable();
   }
 
   enqueue(item: Item, changes: ItemChanges, now: number): void {

@@ -123,6 +123,15 @@ it.each([401, 408, 429, 500, 503])('keeps an edit pending after a %d', async (st
   expect(device.getState().pendingEdits).toHaveLength(1);
 });
 
+it("keeps an edit pending after a proxy's 404 page", async () => {
+  device.api.updateItem.mockRejectedValueOnce(new ApiError('unexpected_response', 404));
+  device.store.editItem(item.id, { notes: 'Hinged' });
+
+  await device.sync();
+
+  expect(device.getState().pendingEdits).toHaveLength(1);
+});
+
 it.each([422, 500])('sends the edits of other items after a %d', async (status) => {
   device.api.updateItem.mockRejectedValueOnce(new ApiError('any_code', status));
   device.store.editItem(item.id, { notes: 'Fails' });

@@ -8,9 +8,6 @@ import type { UserStorage } from '@/services/user-storage';
 const CHECKPOINT_KEY = 'sync-checkpoint';
 const ITEM_COUNT_KEY = 'item-count';
 
-// The generated schema is an intersection, which takes three times as long to parse at start-up.
-const itemSchema = schemas.Item.def.left.extend(schemas.Item.def.right.shape);
-
 const checkpointSchema = z.object({
   cursor: z.string().nullable(),
   currency: z.string(),
@@ -30,7 +27,7 @@ export class ItemCache {
     private readonly storage: UserStorage,
     public currency: string,
   ) {
-    this.items = new PersistentMap(storage, 'items/', itemSchema);
+    this.items = new PersistentMap(storage, 'items/', schemas.Item);
   }
 
   /** Keeps the stored cursor only if the stored items are the ones that it was written for. */
@@ -39,14 +36,17 @@ export class ItemCache {
     this.storedItemCount = await this.storage.read(ITEM_COUNT_KEY, z.number());
     await this.items.load();
     this.currency = checkpoint?.currency ?? this.currency;
-    this.syncedAt = checkpoint?.syncedAt ?? null;
 
     // An interrupted currency change leaves items that cannot be summed with the others.
-    this.getAll()
-      .filter((item) => item.currency !== this.currency)
-      .forEach((item) => this.items.delete(item.id));
-    if (checkpoint && this.storedItemCount === this.getAll().length) {
-      this.cursor = checkpoint.cursor;
+    const otherCurrencyItems = this.getAll().filter((item) => item.currency !== this.currency);
+    const isComplete = otherCurrencyItems.length === 0 && this.items.countUnreadable() === 0;
+    otherCurrencyItems.forEach((item) => this.items.delete(item.id));
+    this.items.deleteUnreadable();
+
+    // An incomplete cache counts as not downloaded, because its total and export would be wrong.
+    if (checkpoint && isComplete) {
+      this.syncedAt = checkpoint.syncedAt;
+      this.cursor = this.storedItemCount === this.getAll().length ? checkpoint.cursor : null;
     }
   }
 

@@ -9,12 +9,12 @@ import { createSerialRunner } from '@/services/serial-runner';
 /** Client errors that describe the session or the moment, not the request's content. */
 const RETRYABLE_STATUSES = [401, 408, 429];
 
-export interface ItemApi {
+interface ItemApi {
   listItems: typeof listItems;
   updateItem: typeof updateItem;
 }
 
-export interface SyncListener {
+interface SyncListener {
   /** The server's items differed from the cache, so figures derived from them are stale. */
   onItemsChanged: (deletedItemIds: string[]) => void;
   /** The server acknowledged an identifying edit, and the item needs a new price. */
@@ -25,8 +25,9 @@ function getStatus(error: unknown): number {
   return (error instanceof ApiError && error.status) || 0;
 }
 
+/** A response without an error code is a proxy's, and says nothing about the request's content. */
 function isServerError(error: unknown): boolean {
-  return getStatus(error) >= 500;
+  return getStatus(error) >= 500 || hasErrorCode(error, 'unexpected_response');
 }
 
 function isPermanentRejection(error: unknown): boolean {
@@ -98,10 +99,10 @@ export class SyncEngine {
       } catch (error) {
         if (hasErrorCode(error, 'item_purged')) {
           this.store.markItemPurged(edit);
-        } else if (isPermanentRejection(error)) {
-          this.store.markEditRejected(edit);
         } else if (isServerError(error)) {
           errorsByItemId.set(edit.itemId, error);
+        } else if (isPermanentRejection(error)) {
+          this.store.markEditRejected(edit);
         } else {
           throw error;
         }

@@ -5,6 +5,10 @@ const EXTENSIONS = { cropped: 'jpg', original: 'original' };
 
 export type ScanPhotoVariant = keyof typeof EXTENSIONS;
 
+function parseScanId(fileName: string): string {
+  return fileName.replace(/\..*/, '');
+}
+
 /** The photo files of unsaved scans, named by scan id. */
 export class ScanPhotoStore {
   constructor(
@@ -31,10 +35,16 @@ export class ScanPhotoStore {
     await this.fileStore.deleteFile(this.buildPath(scanId, variant)).catch(() => undefined);
   }
 
+  /** Returns the ids of the scans that have a cropped photo. */
+  async listScanIds(): Promise<string[]> {
+    const fileNames = await this.fileStore.listFiles(this.directory);
+    return fileNames.filter((name) => name.endsWith(`.${EXTENSIONS.cropped}`)).map(parseScanId);
+  }
+
   async deletePhotosExcept(scanIds: string[]): Promise<void> {
     const retainedIds = new Set(scanIds);
     for (const fileName of await this.fileStore.listFiles(this.directory)) {
-      if (!retainedIds.has(fileName.replace(/\..*/, ''))) {
+      if (!retainedIds.has(parseScanId(fileName))) {
         await this.fileStore.deleteFile(`${this.directory}/${fileName}`);
       }
     }

@@ -1,5 +1,5 @@
 import { createFullCrop, type Crop } from '@/lib/crop';
-import { ApiError, hasErrorCode } from '@/services/api/api-error';
+import { ApiError, hasErrorCode, isAccessDenied } from '@/services/api/api-error';
 import { deleteScan, listScans, type Scan } from '@/services/api/generated';
 import { ConcurrencyLimiter } from '@/services/concurrency-limiter';
 import type { CropSelector } from '@/services/photo-processing';
@@ -20,6 +20,10 @@ const MAX_CONCURRENT_IDENTIFICATIONS = 3;
 function toScanFailure(error: unknown): ScanFailure {
   if (hasErrorCode(error, 'offline', 'timeout')) {
     return 'connection_lost';
+  }
+  // The session has ended, and the user reads this failure after the next sign-in.
+  if (hasErrorCode(error, 'unauthorized', 'cancelled')) {
+    return 'interrupted';
   }
   // Reading the photo file is the only step that is not a request.
   return error instanceof ApiError ? error.code : 'photo_corrupt';
@@ -61,7 +65,8 @@ export class ScanQueue {
       const record = this.store.getRecord(scanId);
       if (record && canIdentify(record)) {
         const originalUri = await this.store.photos.resolveUri(scanId, 'original');
-        this.setReviewedScan(await this.store.addDraft(originalUri, () => crop, record.createdAt));
+        const { createdAt } = record;
+        this.setReviewedScan(await this.store.addDraft(originalUri, () => crop, { createdAt }));
         this.discardScan(scanId);
       }
     });
@@ -160,17 +165,18 @@ export class ScanQueue {
   }
 
   private handleJobError(scanId: string, error: unknown): void {
-    const isAccessDenied = hasErrorCode(error, 'subscription_required', 'consent_required');
     this.store.updateRecord(
       scanId,
-      isAccessDenied ? { status: 'draft' } : { status: 'failed', failure: toScanFailure(error) },
+      isAccessDenied(error)
+        ? { status: 'draft' }
+        : { status: 'failed', failure: toScanFailure(error) },
     );
     // Every queued scan would fail with the same error.
-    if (isAccessDenied || hasErrorCode(error, 'offline', 'identification_limit_reached')) {
+    if (isAccessDenied(error) || hasErrorCode(error, 'offline', 'identification_limit_reached')) {
       const queuedScans = this.store.getState().scans.filter(({ status }) => status === 'queued');
       queuedScans.forEach(({ id }) => this.cancelScan(id));
     }
-    if (isAccessDenied) {
+    if (isAccessDenied(error)) {
       throw error;
     }
   }

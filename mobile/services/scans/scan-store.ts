@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createFullCrop } from '@/lib/crop';
 import type { FileStore } from '@/services/file-store';
+import { ObservableStore } from '@/services/observable-store';
 import { PersistentMap } from '@/services/persistent-map';
-import { cropPhoto, type CropSelector } from '@/services/photo-processing';
+import { cropPhoto, UnreadablePhotoError, type CropSelector } from '@/services/photo-processing';
 import { ScanPhotoStore } from '@/services/scans/scan-photo-store';
 import {
   isInProgress,
@@ -28,36 +30,28 @@ export interface ScanState {
 }
 
 /** One user's unsaved scans and their photos on this device. */
-export class ScanStore {
+export class ScanStore extends ObservableStore<ScanState> {
   readonly photos: ScanPhotoStore;
   private readonly records: PersistentMap<ScanRecord>;
-  private readonly listeners = new Set<() => void>();
   private isOpen = false;
-  private state: ScanState = {
-    isLoaded: false,
-    scans: [],
-    reviewedScanId: null,
-    batchScanIds: [],
-    uploadProgressById: {},
-    syncStatus: 'pending',
-    hasStorageError: false,
-  };
 
   constructor(storage: UserStorage, fileStore: FileStore) {
+    super({
+      isLoaded: false,
+      scans: [],
+      reviewedScanId: null,
+      batchScanIds: [],
+      uploadProgressById: {},
+      syncStatus: 'pending',
+      hasStorageError: false,
+    });
     this.photos = new ScanPhotoStore(fileStore, `${storage.directory}/scans`);
     this.records = new PersistentMap(storage, 'scans/', scanRecordSchema);
   }
 
-  readonly getState = (): ScanState => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
-  setState(changes: Partial<ScanState>): void {
-    this.state = { ...this.state, ...changes };
-    this.listeners.forEach((listener) => listener());
+  /** Public, because `ScanQueue` sets the state that is not persisted. */
+  override setState(changes: Partial<ScanState>): void {
+    super.setState(changes);
   }
 
   async open(): Promise<void> {
@@ -65,6 +59,8 @@ export class ScanStore {
     try {
       await this.records.load();
       this.records.getAll().filter(isInProgress).forEach(this.markInterrupted);
+      await this.restoreDraftsFromPhotos();
+      this.records.deleteUnreadable();
       await this.photos.deletePhotosExcept(this.listScans().map((scan) => scan.id));
     } catch {
       this.setState({ hasStorageError: true });
@@ -86,17 +82,19 @@ export class ScanStore {
     return this.records.getAll();
   }
 
-  /** Crops the photo at `originalUri`, stores both versions under a new scan id and returns it. */
+  /** Crops the photo at `originalUri`, stores both versions as a draft and returns its scan id. */
   async addDraft(
     originalUri: string,
     selectCrop: CropSelector,
-    createdAt = Date.now(),
+    {
+      id = randomUUID(),
+      createdAt = Date.now(),
+    }: Partial<Pick<ScanRecord, 'id' | 'createdAt'>> = {},
   ): Promise<string> {
     const { uri, ...photo } = await cropPhoto(originalUri, selectCrop);
     if (!this.isOpen) {
       throw new Error('scan store is closed');
     }
-    const id = randomUUID();
     await this.photos.savePhoto(id, 'original', originalUri);
     await this.photos.savePhoto(id, 'cropped', uri);
     await this.putRecords([
@@ -120,7 +118,7 @@ export class ScanStore {
 
     await this.flush();
     // After a failed write, the stored records still refer to their photos.
-    if (this.isOpen && !this.state.hasStorageError) {
+    if (this.isOpen && !this.getState().hasStorageError) {
       const changedIds = [...records.map((record) => record.id), ...deletedIds];
       await Promise.all(changedIds.map((scanId) => this.deleteUnusedPhotos(scanId)));
     }
@@ -145,6 +143,19 @@ export class ScanStore {
         : { ...record, status: 'failed', failure: 'interrupted' },
     );
   };
+
+  /** A photo whose record is unreadable or was never written may be the only copy. */
+  private async restoreDraftsFromPhotos(): Promise<void> {
+    const scanIds = await this.photos.listScanIds();
+    for (const id of scanIds.filter((scanId) => !this.records.get(scanId))) {
+      try {
+        // With the same id, a scan that the server already has is not duplicated.
+        await this.addDraft(await this.photos.resolveUri(id, 'cropped'), createFullCrop, { id });
+      } catch (error) {
+        if (!(error instanceof UnreadablePhotoError)) throw error;
+      }
+    }
+  }
 
   private async deleteUnusedPhotos(scanId: string): Promise<void> {
     const record = this.records.get(scanId);
