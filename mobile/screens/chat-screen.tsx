@@ -8,8 +8,8 @@ import { StarterQuestions } from '@/components/chat/starter-questions';
 import { ThreadRow, ThreadRowSkeleton } from '@/components/chat/thread-row';
 import { Button } from '@/components/ui/button';
 import { TitleHeader } from '@/components/ui/headers';
+import { ListScreen } from '@/components/ui/list-screen';
 import { RequestErrorView } from '@/components/ui/request-error-view';
-import { Screen } from '@/components/ui/screen';
 import { SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { GENERAL_QUESTIONS } from '@/constants/starter-questions';
@@ -22,9 +22,8 @@ export function ChatScreen(): ReactElement {
   const isOnline = useIsOnline();
   const { data: threads, error, refetch } = useChatThreads();
 
-  const header = (
+  const listHeader = (
     <View style={styles.header}>
-      <TitleHeader title="Chat" />
       {!isOnline && <ChatOfflineBanner />}
       {threads?.length === 0 && <ChatIntroduction />}
       <Button
@@ -53,7 +52,7 @@ export function ChatScreen(): ReactElement {
         onRetry={refetch}
       />
     ) : (
-      <SkeletonGroup label="Loading your conversations" style={styles.skeletons}>
+      <SkeletonGroup label="Loading your conversations" style={styles.rows}>
         <ThreadRowSkeleton />
         <ThreadRowSkeleton />
       </SkeletonGroup>
@@ -61,30 +60,32 @@ export function ChatScreen(): ReactElement {
   }
 
   return (
-    <Screen isScrollable={false} hasGutter={false} hasTabBar>
-      <FlatList
-        data={threads}
-        renderItem={({ item }) => <ThreadRow thread={item} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={
-          <StarterQuestions
-            questions={GENERAL_QUESTIONS}
-            onSelect={({ id }) =>
-              router.navigate({ pathname: '/threads/new', params: { questionId: id } })
-            }
-          />
-        }
-        ListFooterComponentStyle={styles.section}
-        contentContainerStyle={styles.content}
-      />
-    </Screen>
+    <ListScreen hasTabBar header={<TitleHeader title="Chat" />}>
+      {(listProps) => (
+        <FlatList
+          {...listProps}
+          data={threads}
+          renderItem={({ item }) => <ThreadRow thread={item} />}
+          ListHeaderComponent={listHeader}
+          ListEmptyComponent={renderPlaceholder()}
+          ListFooterComponent={
+            <StarterQuestions
+              questions={GENERAL_QUESTIONS}
+              onSelect={({ id }) =>
+                router.navigate({ pathname: '/threads/new', params: { questionId: id } })
+              }
+            />
+          }
+          ListFooterComponentStyle={styles.section}
+          contentContainerStyle={[listProps.contentContainerStyle, styles.rows]}
+        />
+      )}
+    </ListScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
   header: { gap: spacing.sm },
   section: { marginTop: spacing.sm },
-  skeletons: { gap: spacing.xs },
+  rows: { gap: spacing.xs },
 });

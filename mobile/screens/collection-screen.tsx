@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { CollectionList } from '@/components/collection/collection-list';
 import { CollectionPlaceholder } from '@/components/collection/collection-placeholder';
@@ -8,8 +7,8 @@ import { OfflineBanner } from '@/components/collection/offline-banner';
 import { SyncNotices } from '@/components/collection/sync-notices';
 import { TitleHeader } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/icon-button';
+import { ListScreen } from '@/components/ui/list-screen';
 import { Screen } from '@/components/ui/screen';
-import { spacing } from '@/constants/theme';
 import { useCollectionState } from '@/contexts/collection-context';
 
 export function CollectionScreen(): ReactElement {
@@ -17,7 +16,7 @@ export function CollectionScreen(): ReactElement {
 
   if (!hasList) {
     return (
-      <Screen hasTabBar header={<TitleHeader title="Collection" />} contentStyle={styles.content}>
+      <Screen hasTabBar header={<TitleHeader title="Collection" />}>
         <OfflineBanner />
         <SyncNotices />
         <CollectionPlaceholder />
@@ -34,18 +33,8 @@ export function CollectionScreen(): ReactElement {
     />
   );
   return (
-    <Screen
-      hasTabBar
-      hasGutter={false}
-      isScrollable={false}
-      header={<TitleHeader title="Collection" trailing={addButton} />}
-      contentStyle={styles.content}
-    >
-      <CollectionList />
-    </Screen>
+    <ListScreen hasTabBar header={<TitleHeader title="Collection" trailing={addButton} />}>
+      {(listProps) => <CollectionList {...listProps} />}
+    </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm },
-});

@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CropEditor } from '@/components/crop/crop-editor';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { SectionHeader } from '@/components/ui/headers';
-import { Screen } from '@/components/ui/screen';
+import { COLUMN_STYLE, ScreenFrame } from '@/components/ui/screen-frame';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { spacing } from '@/constants/theme';
@@ -29,6 +30,7 @@ export function CropScreen(): ReactElement {
 
 function CropForm({ scanId, photo }: { scanId: string; photo: LocalPhoto }): ReactElement {
   const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
   const { recropScan } = useScanQueueActions();
   const originalUri = useScanPhotoUri(scanId, 'original');
   const [crop, setCrop] = useState(photo.crop);
@@ -40,51 +42,47 @@ function CropForm({ scanId, photo }: { scanId: string; photo: LocalPhoto }): Rea
   }
 
   return (
-    <Screen isScrollable={false} contentStyle={styles.content}>
-      <SectionHeader
-        title="Crop photo"
-        trailing={<TextButton label="Cancel" disabled={recrop.isPending} onPress={goBack} />}
-      />
-      <CropEditor
-        originalUri={originalUri}
-        originalSize={photo.originalSize}
-        crop={crop}
-        onChange={setCrop}
-      />
-      {recrop.error ? (
-        <Banner tone="error" message={describePhotoError(recrop.error)} />
-      ) : (
-        <Text variant="caption" align="center">
-          Crop to just outside the perforations.
-        </Text>
-      )}
-      <View style={styles.tools}>
-        <TextButton label="Rotate" icon="reload-outline" onPress={() => setCrop(rotateCrop)} />
-        <TextButton
-          label="Whole photo"
-          icon="expand-outline"
-          onPress={() =>
-            setCrop({ ...createFullCrop(photo.originalSize), rotation: crop.rotation })
-          }
+    <ScreenFrame>
+      <View style={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}>
+        <SectionHeader
+          title="Crop photo"
+          trailing={<TextButton label="Cancel" disabled={recrop.isPending} onPress={goBack} />}
         />
+        <CropEditor
+          originalUri={originalUri}
+          originalSize={photo.originalSize}
+          crop={crop}
+          onChange={setCrop}
+        />
+        {recrop.error ? (
+          <Banner tone="error" message={describePhotoError(recrop.error)} />
+        ) : (
+          <Text variant="caption" align="center">
+            Crop to just outside the perforations.
+          </Text>
+        )}
+        <View style={styles.tools}>
+          <TextButton label="Rotate" icon="reload-outline" onPress={() => setCrop(rotateCrop)} />
+          <TextButton
+            label="Whole photo"
+            icon="expand-outline"
+            onPress={() =>
+              setCrop({ ...createFullCrop(photo.originalSize), rotation: crop.rotation })
+            }
+          />
+        </View>
+        <Button label="Done" isLoading={recrop.isPending} onPress={applyCrop} />
       </View>
-      <Button
-        label="Done"
-        isLoading={recrop.isPending}
-        onPress={applyCrop}
-        style={styles.doneButton}
-      />
-    </Screen>
+    </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
+  content: { ...COLUMN_STYLE, flex: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
   tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     columnGap: spacing.md,
   },
-  doneButton: { marginBottom: spacing.sm },
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ListingList } from '@/components/listings/listing-list';
 import { ListingRowSkeleton } from '@/components/listings/listing-row';
 import { BackHeader, TitleHeader } from '@/components/ui/headers';
+import { ListScreen } from '@/components/ui/list-screen';
 import { RequestErrorView } from '@/components/ui/request-error-view';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonGroup } from '@/components/ui/skeleton';
@@ -32,13 +33,9 @@ export function ListingsScreen(): ReactElement {
       />
     );
     return (
-      <Screen
-        isScrollable={false}
-        hasGutter={false}
-        header={<BackHeader trailing={soldItemsLink} />}
-      >
-        <ListingList similarListings={similarListings} />
-      </Screen>
+      <ListScreen header={<BackHeader trailing={soldItemsLink} />}>
+        {(listProps) => <ListingList {...listProps} similarListings={similarListings} />}
+      </ListScreen>
     );
   }
 

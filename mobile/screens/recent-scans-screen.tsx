@@ -9,6 +9,7 @@ import { ScanStorageBanner } from '@/components/scan/scan-storage-banner';
 import { Banner } from '@/components/ui/banner';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { BackHeader, TitleHeader } from '@/components/ui/headers';
+import { ListScreen } from '@/components/ui/list-screen';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonGroup } from '@/components/ui/skeleton';
 import { StateView } from '@/components/ui/state-view';
@@ -90,25 +91,28 @@ export function RecentScansScreen(): ReactElement {
     setScanIdToDiscard(null);
   }
 
-  const hasScans = scans.length > 0;
   return (
-    <Screen header={<BackHeader />} isScrollable={!hasScans} hasGutter={!hasScans}>
-      {hasScans ? (
-        <FlashList
-          data={scans}
-          keyExtractor={(scan) => scan.id}
-          renderItem={({ item }) => (
-            <RecentScanRow scan={item} onDiscardPress={setScanIdToDiscard} />
+    <>
+      {scans.length > 0 ? (
+        <ListScreen header={<BackHeader />}>
+          {(listProps) => (
+            <FlashList
+              {...listProps}
+              data={scans}
+              keyExtractor={(scan) => scan.id}
+              renderItem={({ item }) => (
+                <RecentScanRow scan={item} onDiscardPress={setScanIdToDiscard} />
+              )}
+              ListHeaderComponent={ListHeader}
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
           )}
-          ListHeaderComponent={ListHeader}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
-        />
+        </ListScreen>
       ) : (
-        <>
+        <Screen header={<BackHeader />}>
           <ListHeader />
           <EmptyList />
-        </>
+        </Screen>
       )}
       <ConfirmDialog
         isOpen={scanIdToDiscard !== null}
@@ -119,12 +123,11 @@ export function RecentScansScreen(): ReactElement {
         onConfirm={confirmDiscard}
         onCancel={() => setScanIdToDiscard(null)}
       />
-    </Screen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
   skeleton: { gap: spacing.xs },
 });

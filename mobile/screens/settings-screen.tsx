@@ -28,8 +28,7 @@ export function SettingsScreen(): ReactElement {
   const updateAccount = useUpdateAccount();
 
   return (
-    <Screen hasTabBar>
-      <TitleHeader title="Settings" />
+    <Screen hasTabBar header={<TitleHeader title="Settings" />}>
       <MembershipGroup />
       <ListGroup title="Preferences">
         <SegmentedControl

@@ -9,8 +9,8 @@ import { MessageList } from '@/components/chat/message-list';
 import { StarterQuestions } from '@/components/chat/starter-questions';
 import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
 import { BackHeader } from '@/components/ui/headers';
+import { ListScreen } from '@/components/ui/list-screen';
 import { RequestErrorView } from '@/components/ui/request-error-view';
-import { Screen } from '@/components/ui/screen';
 import { GENERAL_QUESTIONS, STAMP_QUESTIONS } from '@/constants/starter-questions';
 import { useCollectionItem } from '@/contexts/collection-context';
 import { useChatComposer } from '@/hooks/use-chat-composer';
@@ -73,17 +73,19 @@ export function Conversation({ thread, initialQuestion }: ConversationProps): Re
   }
 
   return (
-    <Screen
-      isScrollable={false}
-      hasGutter={false}
-      header={<BackHeader trailing={deleteButton} />}
-      footer={messages && <Composer composer={composer} />}
-    >
-      <MessageList exchanges={exchanges}>
-        {item && <AttachedStamp item={item} />}
-        {exchanges.length === 0 && renderPlaceholder()}
-      </MessageList>
+    <>
+      <ListScreen
+        header={<BackHeader trailing={deleteButton} />}
+        footer={messages && <Composer composer={composer} />}
+      >
+        {(listProps) => (
+          <MessageList {...listProps} exchanges={exchanges}>
+            {item && <AttachedStamp item={item} />}
+            {exchanges.length === 0 && renderPlaceholder()}
+          </MessageList>
+        )}
+      </ListScreen>
       <DiscardChangesDialog {...discardGuard} />
-    </Screen>
+    </>
   );
 }

@@ -2,16 +2,16 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { ExchangeView } from '@/components/chat/exchange-view';
-import { spacing } from '@/constants/theme';
+import type { ListProps } from '@/components/ui/list-screen';
 import type { Exchange } from '@/lib/chat';
 
-interface MessageListProps {
+interface MessageListProps extends ListProps {
   exchanges: Exchange[];
   /** Shown above the exchanges. */
   children: ReactNode;
 }
 
-export function MessageList({ exchanges, children }: MessageListProps): ReactElement {
+export function MessageList({ exchanges, children, ...listProps }: MessageListProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
 
   // Scrolling to the end instead would hide the beginning of a long reply.
@@ -21,10 +21,9 @@ export function MessageList({ exchanges, children }: MessageListProps): ReactEle
 
   return (
     <ScrollView
+      {...listProps}
       ref={scrollRef}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[listProps.contentContainerStyle, styles.content]}
     >
       {children}
       {exchanges.map((exchange, index) => (
@@ -39,5 +38,5 @@ export function MessageList({ exchanges, children }: MessageListProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  content: { flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import { RefreshRow } from '@/components/collection/refresh-row';
 import { SyncErrorBanner } from '@/components/collection/sync-error-banner';
 import { SyncNotices } from '@/components/collection/sync-notices';
 import { TotalPanel } from '@/components/collection/total-panel';
+import type { ListProps } from '@/components/ui/list-screen';
 import { StateView } from '@/components/ui/state-view';
 import { spacing } from '@/constants/theme';
 import { useSubscription } from '@/contexts/session-context';
@@ -30,7 +31,7 @@ function getItemKey(item: Item): string {
 }
 
 /** The virtualized list of a collection that has items, headed by its total and controls. */
-export function CollectionList(): ReactElement {
+export function CollectionList(listProps: ListProps): ReactElement {
   const { colors } = useTheme();
   const { isSubscribed } = useSubscription();
   const { refreshCollection, isRefreshing } = useRefreshCollection();
@@ -54,14 +55,14 @@ export function CollectionList(): ReactElement {
 
   return (
     <FlashList
+      {...listProps}
       testID="collection-list"
       data={list.matchingItems}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       // By default the list follows its first visible row to that row's index in a new sort order.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      // The header and the rows apply the gutter, so that the chips can scroll to the edges.
       contentContainerStyle={styles.content}
       refreshControl={
         <RefreshControl

@@ -4,6 +4,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { ListingRow } from '@/components/listings/listing-row';
 import { Banner } from '@/components/ui/banner';
 import { TitleHeader } from '@/components/ui/headers';
+import type { ListProps } from '@/components/ui/list-screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { StateView } from '@/components/ui/state-view';
 import { Text } from '@/components/ui/text';
@@ -26,11 +27,11 @@ const EMPTY_STATES: Record<ListingFilter, { title: string; message: string }> = 
   excluded: { title: 'None left out', message: 'Every listing is comparable with your stamp.' },
 };
 
-export function ListingList({
-  similarListings,
-}: {
+interface ListingListProps extends ListProps {
   similarListings: SimilarListings;
-}): ReactElement {
+}
+
+export function ListingList({ similarListings, ...listProps }: ListingListProps): ReactElement {
   const { listings, search_query, fetched_at } = similarListings;
   const [filter, setFilter] = useState<ListingFilter>('all');
   const isCurrent = areListingsCurrent(fetched_at);
@@ -67,6 +68,7 @@ export function ListingList({
 
   return (
     <SectionList
+      {...listProps}
       sections={sections}
       keyExtractor={(listing) => listing.external_id}
       renderItem={({ item }) => <ListingRow listing={item} />}
@@ -82,13 +84,13 @@ export function ListingList({
       ListEmptyComponent={
         <StateView isCompact icon="pricetags-outline" {...EMPTY_STATES[filter]} />
       }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[listProps.contentContainerStyle, styles.content]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  content: { flexGrow: 1 },
   header: { gap: spacing.sm, paddingBottom: spacing.xxs },
   sectionHeader: { marginTop: spacing.lg },
 });
