@@ -75,6 +75,7 @@ describe('header', () => {
   it.each([
     ['18.40', '1.5', '+$18.40 (1.5%)'],
     ['-3.00', '-2.1', '−$3.00 (2.1%)'],
+    ['0.20', '0.0', '+$0.20 (<0.1%)'],
     ['4.00', null, '+$4.00'],
     ['0.00', '0.0', 'No change since last refresh'],
   ])('shows a change of %s and %s percent as %s', async (amount, percent, expectedText) => {

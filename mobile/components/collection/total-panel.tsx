@@ -13,8 +13,8 @@ import { useCollectionTotal } from '@/contexts/collection-context';
 import { useCollectionHistory } from '@/hooks/use-collection-history';
 import { useCollectionQuery } from '@/hooks/use-collection-query';
 import { buildTotalPoints } from '@/lib/history-points';
-import { formatMoney, formatPercent, formatSignedMoney, parseMinorUnits } from '@/lib/money';
-import { getChangeColor, parsePercent } from '@/lib/price-change';
+import { formatMoney, parseMinorUnits } from '@/lib/money';
+import { formatPriceChange, getChangeColor, parsePercent } from '@/lib/price-change';
 import { SUMMARY_QUERY } from '@/services/collection/collection-queries';
 
 function LastRefreshChange(): ReactElement | null {
@@ -41,8 +41,7 @@ function LastRefreshChange(): ReactElement | null {
         color={color}
       />
       <Text variant="captionStrong" color={color}>
-        {formatSignedMoney(amount, summary.currency)}
-        {ratio !== null && ` (${formatPercent(ratio)})`}
+        {formatPriceChange(amount, summary.currency, ratio)}
       </Text>
       <Text variant="caption">since last refresh</Text>
     </View>

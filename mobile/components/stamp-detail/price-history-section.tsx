@@ -14,8 +14,7 @@ import { createThemedStyles } from '@/contexts/theme-context';
 import { useItemHistory } from '@/hooks/use-item-history';
 import { formatDate } from '@/lib/dates';
 import { HISTORY_RANGES } from '@/lib/history-range';
-import { formatPercent, formatSignedMoney } from '@/lib/money';
-import { getChangeColor } from '@/lib/price-change';
+import { formatPriceChange, getChangeColor } from '@/lib/price-change';
 import { selectPriceRange, type PriceRange } from '@/lib/price-history';
 import type { HistoryRange, ItemHistory } from '@/services/api/generated';
 
@@ -97,11 +96,10 @@ function PriceChange({
     );
   }
   const { amount, ratio, referenceTime } = change;
-  const percent = ratio === null ? '' : ` (${formatPercent(ratio)})`;
   return (
     <Text variant="caption" align="center">
       <Text variant="captionStrong" color={getChangeColor(amount)}>
-        {amount === 0 ? 'No change' : formatSignedMoney(amount, currency) + percent}
+        {amount === 0 ? 'No change' : formatPriceChange(amount, currency, ratio)}
       </Text>
       {` since ${formatDate(referenceTime)}`}
     </Text>
