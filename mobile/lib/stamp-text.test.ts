@@ -19,6 +19,15 @@ describe('buildDefaultTitle', () => {
     expect(buildDefaultTitle({ ...stamp, denomination })).toBe(expected);
   });
 
+  it.each(['24c', '24 cents', '24¢'])(
+    'uses the cent sign for the US denomination "%s"',
+    (denomination) => {
+      const title = buildDefaultTitle({ ...stamp, country: 'United States', denomination });
+
+      expect(title).toBe('24¢ Numeral');
+    },
+  );
+
   it('uses the country and year without an issue name', () => {
     expect(buildDefaultTitle({ ...stamp, issue_name: null })).toBe('Netherlands 1876 2½c');
   });

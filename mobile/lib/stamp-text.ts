@@ -15,6 +15,9 @@ export const CONDITION_HINTS: Record<Condition, string> = {
   damaged: 'Damaged means torn, creased, thinned or stained.',
 };
 
+/** Issuers whose stamps write cents as `¢`. */
+const CENT_SIGN_COUNTRIES = new Set(['United States', 'Canada']);
+
 /** `1 stamp` or `1,200 stamps` */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
@@ -31,7 +34,8 @@ export function capitalizeFirstLetter(text: string): string {
 
 /** `2½c Numeral`, or `Netherlands 1876 2½c` without an issue name. Always a valid item title. */
 export function buildDefaultTitle(stamp: StampDetails): string {
-  const denomination = stamp.denomination.replace(/([\d½¼¾])\s*cents?$/i, '$1c');
+  const centSymbol = CENT_SIGN_COUNTRIES.has(stamp.country) ? '¢' : 'c';
+  const denomination = stamp.denomination.replace(/([\d½¼¾])\s*c(ents?)?$/i, `$1${centSymbol}`);
   const parts = stamp.issue_name
     ? [denomination, stamp.issue_name]
     : [stamp.country, stamp.year, denomination];
