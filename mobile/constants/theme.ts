@@ -149,6 +149,7 @@ export const sizes = {
   input: 50,
   button: 52,
   row: 56,
+  thumbnailSmall: 52,
   thumbnail: 62,
   iconSmall: 16,
   icon: 20,

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@/lib/search-text';
 import { capitalizeFirstLetter } from '@/lib/stamp-text';
-import type { Candidate, StampDetails } from '@/services/api/generated';
+import type { Candidate, Item, StampDetails } from '@/services/api/generated';
 
 const MIN_MEDIUM_CONFIDENCE = 40;
 const MIN_HIGH_CONFIDENCE = 75;
@@ -60,4 +60,11 @@ export function isSameStamp(first: StampDetails, second: StampDetails): boolean 
   return (
     isMatch('year') && isMatch('denomination') && !isConflict('issue_name') && !isConflict('colour')
   );
+}
+
+/** The summed quantity of the `items` that are the same stamp as `stamp`. */
+export function countCopies(stamp: StampDetails, items: readonly Item[]): number {
+  return items
+    .filter((item) => isSameStamp(item, stamp))
+    .reduce((count, item) => count + item.quantity, 0);
 }

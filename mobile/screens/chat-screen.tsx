@@ -43,11 +43,11 @@ export function ChatScreen(): ReactElement {
   function renderPlaceholder(): ReactElement | null {
     if (threads) return null;
     if (!isOnline)
-      return <Text color="textSecondary">They will load when you’re back online.</Text>;
+      return <Text color="textSecondary">These will load when you’re back online.</Text>;
     return error ? (
       <RequestErrorView
         isCompact
-        title="Couldn’t load your chats"
+        title="Couldn’t load conversations"
         error={error}
         onRetry={refetch}
       />

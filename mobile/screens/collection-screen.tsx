@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CollectionList } from '@/components/collection/collection-list';
+import { CollectionOfflineBanner } from '@/components/collection/collection-offline-banner';
 import { CollectionPlaceholder } from '@/components/collection/collection-placeholder';
-import { OfflineBanner } from '@/components/collection/offline-banner';
 import { SyncNotices } from '@/components/collection/sync-notices';
 import { TitleHeader } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/icon-button';
@@ -17,7 +17,7 @@ export function CollectionScreen(): ReactElement {
   if (!hasList) {
     return (
       <Screen hasTabBar header={<TitleHeader title="Collection" />}>
-        <OfflineBanner />
+        <CollectionOfflineBanner />
         <SyncNotices />
         <CollectionPlaceholder />
       </Screen>

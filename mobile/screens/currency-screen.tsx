@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CurrencyList } from '@/components/settings/currency-list';
-import { Banner } from '@/components/ui/banner';
 import { BackHeader, TitleHeader } from '@/components/ui/headers';
 import { ListGroup } from '@/components/ui/list-group';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { RequestErrorView } from '@/components/ui/request-error-view';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
@@ -81,11 +81,7 @@ export function CurrencyScreen(): ReactElement {
       {isOnline ? (
         <SearchField label="Search currencies" value={searchText} onChangeText={setSearchText} />
       ) : (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          message="Changing currency needs a connection"
-        />
+        <OfflineBanner message="Changing currency needs a connection" />
       )}
       <CurrencyResults searchText={isOnline ? searchText : ''} />
     </Screen>

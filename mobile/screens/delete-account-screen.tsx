@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { BackHeader, TitleHeader } from '@/components/ui/headers';
 import { ListGroup } from '@/components/ui/list-group';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { useIsOnline } from '@/contexts/connectivity-context';
 import { useSession, useSubscription } from '@/contexts/session-context';
@@ -52,15 +53,9 @@ export function DeleteAccountScreen(): ReactElement {
     >
       <TitleHeader
         title="Delete account"
-        subtitle="You’ll be signed out on every device at once. Your stamps, photos, value history and chats are then erased from our servers within 30 days."
+        subtitle="You’ll be signed out on every device at once. Your stamps, photos, value history and conversations are then erased from our servers within 30 days."
       />
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          message="Deleting your account needs a connection"
-        />
-      )}
+      {!isOnline && <OfflineBanner message="Deleting your account needs a connection" />}
       <ListGroup
         title="Keep a copy first"
         footnote="A spreadsheet of your stamps with their details, values and notes. Photos aren’t included."

@@ -107,7 +107,7 @@ it('opens the sold-items search when no listing was found', async () => {
   await renderListings({ listings: [] });
   await screen.findByText('No listings found');
 
-  await pressLink('Sold on eBay');
+  await pressLink('Find sold items');
 
   expect(openBrowserAsync).toHaveBeenCalledWith(buildSimilarListings().sold_search_url);
 });

@@ -26,9 +26,10 @@ export function ListingsScreen(): ReactElement {
   if (similarListings) {
     const soldItemsLink = (
       <TextButton
-        label="Sold on eBay"
+        label="Find sold items"
         icon="open-outline"
         accessibilityRole="link"
+        accessibilityHint="Opens eBay’s own search of sold items"
         onPress={() => openLink(similarListings.sold_search_url)}
       />
     );

@@ -77,7 +77,7 @@ export function PaywallScreen(): ReactElement {
 
   const footer = (
     <>
-      <CheckoutBanner status={checkout.data ?? (isOnline ? undefined : 'offline')} />
+      <CheckoutBanner outcome={checkout.data} />
       {selectedOffer && (
         <Text variant="caption" align="center" style={styles.terms}>
           {describeRenewalTerms(selectedOffer)} Your saved stamps stay yours either way.

@@ -10,6 +10,7 @@ import { BackHeader, SectionHeader, TitleHeader } from '@/components/ui/headers'
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { PRIVACY_URL, TERMS_URL } from '@/constants/config';
@@ -55,13 +56,7 @@ export function PrivacyScreen(): ReactElement {
           Without it, identifying and chat are paused. Your collection and its values work as
           before.
         </Text>
-        {!isOnline && (
-          <Banner
-            tone="warning"
-            icon="cloud-offline-outline"
-            message="Changing this needs a connection"
-          />
-        )}
+        {!isOnline && <OfflineBanner message="Changing this needs a connection" />}
         {isOnline && consentChange.error && (
           <Banner tone="error" message={getErrorMessage(consentChange.error)} />
         )}

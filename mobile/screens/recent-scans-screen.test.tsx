@@ -102,7 +102,7 @@ it('disables Identify when offline', async () => {
 
 it.each([
   [0, 'Couldn’t load your scans'],
-  [1, 'Scans from your other devices couldn’t be loaded.'],
+  [1, 'Couldn’t load scans from your other devices'],
 ])('reports a failed sync with %d scans on the device', async (draftCount, expectedMessage) => {
   await renderRecent({ draftCount });
   await screen.findByText('Recent scans');

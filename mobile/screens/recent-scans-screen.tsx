@@ -31,7 +31,7 @@ function ListHeader(): ReactElement {
       {isOnline && isListIncomplete && (
         <Banner
           tone="error"
-          message="Scans from your other devices couldn’t be loaded."
+          message="Couldn’t load scans from your other devices"
           action={{ label: 'Try again', onPress: syncScans }}
         />
       )}

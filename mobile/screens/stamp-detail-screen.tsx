@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OfflineBanner } from '@/components/collection/offline-banner';
+import { CollectionOfflineBanner } from '@/components/collection/collection-offline-banner';
 import { SyncNotices } from '@/components/collection/sync-notices';
 import { DeleteStampRow } from '@/components/stamp-detail/delete-stamp-row';
 import { MissingStamp } from '@/components/stamp-detail/missing-stamp';
@@ -70,7 +70,7 @@ function SavedStamp({ item, onDelete }: { item: Item; onDelete: () => void }): R
         />
       }
     >
-      <OfflineBanner />
+      <CollectionOfflineBanner />
       <SyncNotices itemId={item.id} />
       <StampOverview item={item} />
       <StaleValueBanner item={item} isRefreshing={isRefreshing} onRefresh={startRefresh} />

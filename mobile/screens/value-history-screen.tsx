@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChartFallback } from '@/components/chart/chart-fallback';
 import { RangeSelector } from '@/components/chart/range-selector';
-import { OfflineBanner } from '@/components/collection/offline-banner';
+import { CollectionOfflineBanner } from '@/components/collection/collection-offline-banner';
 import { LargestChanges } from '@/components/history/largest-changes';
 import { TotalChart } from '@/components/history/total-chart';
 import { Card } from '@/components/ui/card';
@@ -37,7 +37,7 @@ export function ValueHistoryScreen(): ReactElement {
 
   return (
     <Screen header={<BackHeader />}>
-      <OfflineBanner />
+      <CollectionOfflineBanner />
       <View>
         <Text variant="overline" accessibilityRole="header">
           Your collection over time
@@ -79,7 +79,7 @@ function LiveTotal(): ReactElement {
         {joinDetails([
           'Now',
           formatCount(total.itemCount, 'stamp'),
-          unpricedCount > 0 && `${unpricedCount.toLocaleString()} without a price`,
+          unpricedCount > 0 && `${unpricedCount.toLocaleString()} unpriced`,
         ])}
       </Text>
     </View>

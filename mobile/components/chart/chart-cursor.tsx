@@ -37,10 +37,10 @@ interface ChartTooltipProps {
   currency: string;
 }
 
-/** Shows a point's figures in the chart's top corner that is farther from the point. */
+/** Shows a point's figures in the plot's top corner that is farther from the point. */
 export function ChartTooltip({ point, layout, currency }: ChartTooltipProps): ReactElement {
   const styles = useStyles();
-  const isPointOnLeft = layout.scaleX(point.time) < layout.width * 0.6;
+  const isPointOnLeft = layout.scaleX(point.time) < layout.width / 2;
   return (
     <View style={[styles.tooltip, isPointOnLeft ? { right: 0 } : { left: 0 }]}>
       <Text variant="small">{formatPointDate(point)}</Text>

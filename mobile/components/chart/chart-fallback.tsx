@@ -29,6 +29,7 @@ export function ChartFallback({ height, hasError, onRetry }: ChartFallbackProps)
     return (
       <ChartPlaceholder
         icon="alert-circle-outline"
+        iconColor="error"
         message="Couldn’t load this history."
         height={height}
         action={{ label: 'Try again', onPress: onRetry }}

@@ -5,10 +5,11 @@ import type { Action } from '@/components/ui/button';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
-import { sizes, spacing } from '@/constants/theme';
+import { sizes, spacing, type ColorName } from '@/constants/theme';
 
 interface ChartPlaceholderProps {
   icon: IconName;
+  iconColor?: ColorName;
   message: string;
   height: number;
   action?: Action;
@@ -17,13 +18,14 @@ interface ChartPlaceholderProps {
 /** Fills a chart's space with the reason that there is nothing to plot. */
 export function ChartPlaceholder({
   icon,
+  iconColor,
   message,
   height,
   action,
 }: ChartPlaceholderProps): ReactElement {
   return (
     <View style={[styles.placeholder, { minHeight: height }]}>
-      <Icon name={icon} size={sizes.iconLarge} />
+      <Icon name={icon} color={iconColor} size={sizes.iconLarge} />
       <Text color="textSecondary" align="center">
         {message}
       </Text>

@@ -97,15 +97,15 @@ function InteractiveChart({
                     hasCrosshair={scrubbedPoint !== undefined}
                   />
                 )}
+                {scrubbedPoint && (
+                  <ChartTooltip point={scrubbedPoint} layout={layout} currency={currency} />
+                )}
               </View>
             )}
           </View>
           <TimeAxisLabels layout={layout} />
         </View>
         <ValueAxisLabels layout={layout} />
-        {scrubbedPoint && (
-          <ChartTooltip point={scrubbedPoint} layout={layout} currency={currency} />
-        )}
       </View>
     </GestureDetector>
   );

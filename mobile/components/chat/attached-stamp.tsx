@@ -23,6 +23,6 @@ export function AttachedStamp({ item }: { item: Item }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: sizes.input, height: sizes.input },
+  photo: { width: sizes.thumbnailSmall, height: sizes.thumbnailSmall },
   text: { flex: 1 },
 });

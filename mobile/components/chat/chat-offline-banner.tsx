@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/ui/banner';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 
 export function ChatOfflineBanner(): ReactElement {
-  return <Banner icon="cloud-offline-outline" message="Chat needs a connection" />;
+  return <OfflineBanner message="Chat needs a connection" />;
 }

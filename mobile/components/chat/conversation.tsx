@@ -66,7 +66,7 @@ export function Conversation({ thread, initialQuestion }: ConversationProps): Re
       );
     }
     return error ? (
-      <RequestErrorView title="Couldn’t load this chat" error={error} onRetry={refetch} />
+      <RequestErrorView title="Couldn’t load this conversation" error={error} onRetry={refetch} />
     ) : (
       <ExchangeSkeleton />
     );

@@ -59,7 +59,7 @@ export function ThreadRowSkeleton(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  thumbnail: { width: sizes.input, height: sizes.input },
+  thumbnail: { width: sizes.thumbnailSmall, height: sizes.thumbnailSmall },
   iconTile: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,9 +2,9 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { CollectionOfflineBanner } from '@/components/collection/collection-offline-banner';
 import { ItemRow } from '@/components/collection/item-row';
 import { ListControls } from '@/components/collection/list-controls';
-import { OfflineBanner } from '@/components/collection/offline-banner';
 import { RefreshRow } from '@/components/collection/refresh-row';
 import { SyncErrorBanner } from '@/components/collection/sync-error-banner';
 import { SyncNotices } from '@/components/collection/sync-notices';
@@ -75,7 +75,7 @@ export function CollectionList(listProps: ListProps): ReactElement {
       }
       ListHeaderComponent={
         <View style={styles.header}>
-          <OfflineBanner />
+          <CollectionOfflineBanner />
           <SyncErrorBanner />
           <SyncNotices />
           {/* A search needs this space to show its results above the keyboard. */}

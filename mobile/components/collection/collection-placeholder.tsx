@@ -2,36 +2,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CollectionSkeleton } from '@/components/collection/collection-skeleton';
+import { DownloadErrorView } from '@/components/collection/download-error-view';
 import { StateView } from '@/components/ui/state-view';
-import { useCollectionState, useCollectionStatus } from '@/contexts/collection-context';
-import { useIsOnline } from '@/contexts/connectivity-context';
-import { useSyncRetry } from '@/hooks/use-sync-retry';
-import { getErrorMessage } from '@/services/api/error-messages';
+import { useCollectionStatus } from '@/contexts/collection-context';
 
 /** The loading, error or empty state of a collection without a list to show. */
 export function CollectionPlaceholder(): ReactElement {
   const status = useCollectionStatus();
-  const isOnline = useIsOnline();
-  const syncError = useCollectionState((state) => state.syncError);
-  const retryAction = useSyncRetry();
 
   if (status === 'loading') {
     return <CollectionSkeleton />;
   }
   if (status === 'error') {
-    return (
-      <StateView
-        tone="error"
-        icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
-        title="Couldn’t load your stamps"
-        message={
-          isOnline
-            ? getErrorMessage(syncError)
-            : 'Connect once to download your collection. After that it works offline too.'
-        }
-        action={retryAction}
-      />
-    );
+    return <DownloadErrorView title="Couldn’t load your stamps" />;
   }
   return (
     <StateView

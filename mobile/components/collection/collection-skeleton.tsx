@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { PerforatedPanel } from '@/components/ui/perforated-panel';
+import { PanelSkeleton } from '@/components/ui/panel-skeleton';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { radii, sizes, spacing, typography } from '@/constants/theme';
+import { radii, sizes, spacing } from '@/constants/theme';
 
 const ROW_COUNT = 5;
 
@@ -24,12 +24,7 @@ export function ItemRowSkeleton(): ReactElement {
 export function CollectionSkeleton(): ReactElement {
   return (
     <SkeletonGroup label="Loading your stamps" style={styles.group}>
-      <PerforatedPanel style={styles.panel}>
-        <Skeleton width="60%" height={spacing.sm} />
-        <Skeleton width="55%" height={typography.amount.fontSize} />
-        <Skeleton width="65%" height={spacing.sm} />
-        <Skeleton width="85%" height={spacing.xxl} />
-      </PerforatedPanel>
+      <PanelSkeleton />
       <Skeleton height={sizes.input} radius={radii.input} style={styles.searchField} />
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <ItemRowSkeleton key={index} />
@@ -40,7 +35,6 @@ export function CollectionSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.xs },
-  panel: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xxl },
   searchField: { marginVertical: spacing.xxs },
   rowText: { flex: 1, gap: spacing.xs },
 });

@@ -24,7 +24,7 @@ function Subtotal({ list: { subtotal, country } }: ListControlsProps): ReactElem
         {joinDetails([
           country,
           formatCount(itemCount, 'stamp'),
-          pricedCount < itemCount && `${itemCount - pricedCount} unpriced`,
+          pricedCount < itemCount && `${(itemCount - pricedCount).toLocaleString()} unpriced`,
         ])}
       </Text>
       {value !== null && <Text variant="rowTitle">{formatMoney(value, currency)}</Text>}

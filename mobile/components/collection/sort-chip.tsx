@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { type IconName } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { RadioIcon } from '@/components/ui/radio-icon';
 import { Sheet } from '@/components/ui/sheet';
 import type { SortOrder } from '@/lib/collection-list';
 
@@ -46,7 +47,7 @@ export function SortChip({ value, onChange }: SortChipProps): ReactElement {
               {...SORT_OPTIONS[sortOrder]}
               accessibilityRole="radio"
               aria-checked={sortOrder === value}
-              trailing={sortOrder === value ? <Icon name="checkmark" /> : null}
+              trailing={<RadioIcon isSelected={sortOrder === value} />}
               onPress={() => selectSortOrder(sortOrder)}
             />
           ))}

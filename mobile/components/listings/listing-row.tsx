@@ -14,8 +14,6 @@ import { describeListing } from '@/lib/listings';
 import { formatAmount } from '@/lib/money';
 import type { SimilarListing } from '@/services/api/generated';
 
-const THUMBNAIL_SIZE = 56;
-
 export function ListingRow({ listing }: { listing: SimilarListing }): ReactElement {
   const styles = useStyles();
   const openLink = useOpenLink();
@@ -56,12 +54,12 @@ export function ListingRowSkeleton(): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+      <Skeleton width={sizes.thumbnailSmall} height={sizes.thumbnailSmall} />
       <View style={[styles.text, styles.skeletonText]}>
         <Skeleton />
         <Skeleton width="50%" />
       </View>
-      <Skeleton width={THUMBNAIL_SIZE} />
+      <Skeleton width={sizes.thumbnailSmall} />
     </View>
   );
 }
@@ -75,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: sizes.border,
     borderBottomColor: colors.borderSubtle,
   },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+  thumbnail: { width: sizes.thumbnailSmall, height: sizes.thumbnailSmall },
   text: { flex: 1 },
   skeletonText: { gap: spacing.xs },
 }));

@@ -1,13 +1,12 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/ui/banner';
+import { Banner, type BannerProps } from '@/components/ui/banner';
+import { OfflineBanner } from '@/components/ui/offline-banner';
+import { useIsOnline } from '@/contexts/connectivity-context';
 import type { CheckoutOutcome } from '@/hooks/use-checkout';
 
-type CheckoutStatus = CheckoutOutcome | 'offline';
-
-const BANNERS: Record<CheckoutStatus, ComponentProps<typeof Banner> | null> = {
+const BANNERS: Record<CheckoutOutcome, BannerProps | null> = {
   subscribed: null,
-  offline: { icon: 'cloud-offline-outline', message: 'Subscribing needs a connection' },
   cancelled: { message: 'Purchase cancelled', detail: 'You haven’t been charged.' },
   failed: {
     tone: 'error',
@@ -26,7 +25,7 @@ const BANNERS: Record<CheckoutStatus, ComponentProps<typeof Banner> | null> = {
   },
   nothing_to_restore: {
     message: 'Nothing to restore',
-    detail: 'This store account has no active Perfora subscription.',
+    detail: 'This store account has no subscription.',
   },
   restore_failed: {
     tone: 'error',
@@ -35,7 +34,11 @@ const BANNERS: Record<CheckoutStatus, ComponentProps<typeof Banner> | null> = {
   },
 };
 
-export function CheckoutBanner({ status }: { status?: CheckoutStatus }): ReactElement | null {
-  const bannerProps = status && BANNERS[status];
+export function CheckoutBanner({ outcome }: { outcome?: CheckoutOutcome }): ReactElement | null {
+  const isOnline = useIsOnline();
+  if (!outcome) {
+    return isOnline ? null : <OfflineBanner message="Subscribing needs a connection" />;
+  }
+  const bannerProps = BANNERS[outcome];
   return bannerProps ? <Banner {...bannerProps} /> : null;
 }

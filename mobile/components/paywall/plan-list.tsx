@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { FadeIn } from '@/components/ui/fade-in';
-import { Icon } from '@/components/ui/icon';
+import { RadioIcon } from '@/components/ui/radio-icon';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { radii, sizes, spacing } from '@/constants/theme';
@@ -90,11 +90,7 @@ function PlanCard({ offer, savingPercent, isSelected, ...cardProps }: PlanCardPr
       style={styles.card}
       {...cardProps}
     >
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        color={isSelected ? 'accent' : 'textSecondary'}
-        size={sizes.iconLarge}
-      />
+      <RadioIcon isSelected={isSelected} />
       <View style={[styles.details, !hasLargeText && styles.detailsRow]}>
         <View style={styles.plan}>
           <View style={styles.titleRow}>

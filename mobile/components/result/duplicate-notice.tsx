@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { useCollectionItems } from '@/contexts/collection-context';
-import { isSameStamp } from '@/lib/candidates';
+import { countCopies } from '@/lib/candidates';
 import { formatCount } from '@/lib/stamp-text';
 import type { StampDetails } from '@/services/api/generated';
 
@@ -16,9 +16,10 @@ export function DuplicateNotice({ stamp, scanId }: DuplicateNoticeProps): ReactE
   const items = useCollectionItems();
   const copyCount = useMemo(
     () =>
-      items
-        .filter((item) => item.scan_id !== scanId && isSameStamp(item, stamp))
-        .reduce((count, item) => count + item.quantity, 0),
+      countCopies(
+        stamp,
+        items.filter((item) => item.scan_id !== scanId),
+      ),
     [items, stamp, scanId],
   );
   if (copyCount === 0) return null;

@@ -4,8 +4,8 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { AlternativeList } from '@/components/result/alternative-list';
 import { CandidateSummary } from '@/components/result/candidate-summary';
+import { ResultPhoto } from '@/components/result/result-photo';
 import { SaveSheet } from '@/components/result/save-sheet';
-import { ScanPhoto } from '@/components/result/scan-photo';
 import { ValuationSection } from '@/components/result/valuation-section';
 import { VarietyNote } from '@/components/result/variety-note';
 import { ConditionSelector } from '@/components/stamp/condition-selector';
@@ -14,6 +14,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
 import { BackHeader } from '@/components/ui/headers';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { TextButton } from '@/components/ui/text-button';
 import { useIsOnline } from '@/contexts/connectivity-context';
@@ -86,14 +87,13 @@ export function IdentifiedResult({
       footer={primaryButton}
     >
       {!isOnline && (
-        <Banner
-          icon="cloud-offline-outline"
+        <OfflineBanner
           message="Saving needs a connection"
           detail="This scan stays under Recent until you save it."
         />
       )}
       {hasLowConfidence && <Banner tone="warning" message="Low confidence – check details" />}
-      <ScanPhoto scan={scan} />
+      <ResultPhoto scan={scan} />
       <CandidateSummary candidate={candidate} isBestMatch={identification.selected_index === 0} />
       {editor.isEditing && (
         <FormProvider {...editor.form}>

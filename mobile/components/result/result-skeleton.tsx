@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useScanPhotoHeight } from '@/components/result/scan-photo';
+import { useResultPhotoHeight } from '@/components/result/result-photo';
+import { PanelSkeleton } from '@/components/ui/panel-skeleton';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { radii, sizes, spacing } from '@/constants/theme';
 
-const VALUE_CARD_HEIGHT = 206;
-
 export function ResultSkeleton(): ReactElement {
-  const photoHeight = useScanPhotoHeight();
+  const photoHeight = useResultPhotoHeight();
   return (
     <SkeletonGroup label="Loading the result" style={styles.group}>
       <Skeleton height={photoHeight} radius={radii.card} />
@@ -16,7 +15,7 @@ export function ResultSkeleton(): ReactElement {
       <Skeleton width="60%" height={spacing.xxl} />
       <Skeleton width="80%" />
       <Skeleton height={sizes.touchTarget} radius={radii.full} />
-      <Skeleton height={VALUE_CARD_HEIGHT} />
+      <PanelSkeleton />
     </SkeletonGroup>
   );
 }

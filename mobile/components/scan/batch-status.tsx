@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LabeledProgress } from '@/components/scan/labeled-progress';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { TextButton } from '@/components/ui/text-button';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/contexts/connectivity-context';
@@ -30,14 +30,7 @@ export function BatchStatus(): ReactElement | null {
     .map(({ id }) => id);
 
   if (!isOnline) {
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-offline-outline"
-        message={OFFLINE_MESSAGE}
-        detail="Photos you take now are kept here."
-      />
-    );
+    return <OfflineBanner message={OFFLINE_MESSAGE} detail="Photos you take now are kept here." />;
   }
   if (runningIds.length > 0 && totalCount > 1) {
     return (

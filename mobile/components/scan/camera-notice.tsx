@@ -14,6 +14,7 @@ interface CameraNoticeProps {
   icon: IconName;
   title: string;
   message: string;
+  tone?: 'error';
   action: Action;
   secondaryAction?: Action;
   intake: PhotoIntake;
@@ -22,13 +23,19 @@ interface CameraNoticeProps {
 /** Replaces the camera when it cannot run, and offers import instead. */
 export function CameraNotice({
   intake,
+  action,
   secondaryAction,
   ...stateProps
 }: CameraNoticeProps): ReactElement {
   const isNarrowScreen = useIsNarrowScreen();
   return (
     <View style={styles.container}>
-      <StateView {...stateProps} isCompact={isNarrowScreen} style={styles.state} />
+      <StateView
+        {...stateProps}
+        action={{ ...action, variant: 'primary' }}
+        isCompact={isNarrowScreen}
+        style={styles.state}
+      />
       <View style={styles.alternatives}>
         {secondaryAction && <TextButton {...secondaryAction} />}
         <TextButton

@@ -53,6 +53,7 @@ export function CameraPanel({ settings }: { settings: CameraSettings }): ReactEl
   if (hasMountError) {
     return (
       <CameraNotice
+        tone="error"
         icon="alert-circle-outline"
         title="Camera unavailable"
         message="Another app may be using it. Try again, or import photos you already have."

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { spacing } from '@/constants/theme';
@@ -17,14 +18,7 @@ function ScanNotice({ scan }: { scan: ScanRecord }): ReactElement {
   const isOnline = useIsOnline();
   const { title, detail } = describeScan(scan);
   if (!isOnline) {
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-offline-outline"
-        message={OFFLINE_MESSAGE}
-        detail="Your photo is kept in Recent."
-      />
-    );
+    return <OfflineBanner message={OFFLINE_MESSAGE} detail="Your photo is kept in Recent." />;
   }
   if (scan.status === 'failed') {
     return (

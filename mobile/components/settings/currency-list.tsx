@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { RadioIcon } from '@/components/ui/radio-icon';
 import { useIsOnline } from '@/contexts/connectivity-context';
 import { useAccount, useUpdateAccount } from '@/contexts/session-context';
 import { useToast } from '@/contexts/toast-context';
@@ -38,13 +38,7 @@ export function CurrencyList({ codes }: { codes: string[] }): ReactElement {
           aria-checked={code === selectedCode}
           disabled={!isOnline && code !== selectedCode}
           isLoading={change.isPending && change.variables === code}
-          trailing={
-            code === selectedCode ? (
-              <Icon name="checkmark-circle" />
-            ) : (
-              <Icon name="ellipse-outline" color="borderStrong" />
-            )
-          }
+          trailing={<RadioIcon isSelected={code === selectedCode} />}
           onPress={() =>
             code === selectedCode ? goBack() : change.mutate(code, { onSuccess: goBack })
           }

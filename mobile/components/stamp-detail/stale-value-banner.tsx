@@ -23,7 +23,7 @@ export function StaleValueBanner({
   if (item.last_priced_at === null || !hasStaleValue(item, now)) return null;
 
   const action = isOnline
-    ? { label: 'Update now', isLoading: isRefreshing, onPress: onRefresh }
+    ? { label: 'Refresh now', isLoading: isRefreshing, onPress: onRefresh }
     : undefined;
   return item.is_value_outdated ? (
     <Banner

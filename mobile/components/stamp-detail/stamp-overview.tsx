@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhotoViewer } from '@/components/stamp/photo-viewer';
 import { StampPhoto } from '@/components/stamp/stamp-photo';
+import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 import { formatAmount } from '@/lib/money';
@@ -13,6 +14,8 @@ import type { Item } from '@/services/api/generated';
 
 /** A longer title gets the full width, below the photo. */
 const MAX_INLINE_TITLE_LENGTH = 40;
+const INLINE_PHOTO_SIZE = { width: '38%', maxWidth: 180, height: 128 } as const;
+const WIDE_PHOTO_HEIGHT = 168;
 
 /** The photo, title and value at the top of Stamp Detail. */
 export function StampOverview({ item }: { item: Item }): ReactElement {
@@ -30,7 +33,7 @@ export function StampOverview({ item }: { item: Item }): ReactElement {
       <StampPhoto
         imageKey={item.image_key}
         variant="large"
-        {...(photoUri && { label: 'View photo', onPress: () => setIsViewerOpen(true) })}
+        {...(photoUri && { label: 'Enlarge photo', onPress: () => setIsViewerOpen(true) })}
         style={isStacked ? styles.widePhoto : styles.inlinePhoto}
       />
       <View style={[styles.description, !isStacked && styles.inlineDescription]}>
@@ -42,6 +45,19 @@ export function StampOverview({ item }: { item: Item }): ReactElement {
         <ItemValue item={item} />
       </View>
       <PhotoViewer uri={photoUri} isVisible={isViewerOpen} onClose={() => setIsViewerOpen(false)} />
+    </View>
+  );
+}
+
+export function StampOverviewSkeleton(): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Skeleton radius={radii.card} style={styles.inlinePhoto} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="50%" height={spacing.sm} />
+        <Skeleton height={spacing.xl} />
+        <Skeleton width="70%" height={spacing.sm} />
+      </View>
     </View>
   );
 }
@@ -66,10 +82,11 @@ function ItemValue({ item }: { item: Item }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stack: { gap: spacing.sm },
-  inlinePhoto: { width: '38%', maxWidth: 180, height: 128 },
-  widePhoto: { height: 168 },
+  inlinePhoto: INLINE_PHOTO_SIZE,
+  widePhoto: { height: WIDE_PHOTO_HEIGHT },
   description: { gap: spacing.xxs / 2 },
   inlineDescription: { flex: 1 },
+  skeletonLines: { flex: 1, gap: spacing.sm },
   value: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -19,7 +19,7 @@ const APPEARANCES: Record<BannerTone, { color: Tone; defaultIcon: IconName }> = 
   error: { color: 'error', defaultIcon: 'alert-circle-outline' },
 };
 
-interface BannerProps {
+export interface BannerProps {
   message: string;
   /** A second, quieter line. */
   detail?: string;

@@ -42,7 +42,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   handle: { alignItems: 'center', paddingVertical: spacing.sm },
   handleIndicator: {
-    width: 36,
+    width: spacing.xxl,
     height: spacing.xxs,
     borderRadius: radii.full,
     backgroundColor: colors.borderStrong,

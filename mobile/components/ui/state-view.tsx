@@ -9,7 +9,7 @@ import {
 
 import { spacing } from '@/constants/theme';
 
-import { Button, type Action } from './button';
+import { Button, type Action, type ButtonProps } from './button';
 import { FadeIn } from './fade-in';
 import { Icon, type IconName } from './icon';
 import { PerforatedPanel } from './perforated-panel';
@@ -29,7 +29,8 @@ interface StateViewProps {
   tone?: 'empty' | 'error';
   /** A smaller layout, for a state that shares the screen with other content. */
   isCompact?: boolean;
-  action?: Action;
+  /** A primary button by default, or a secondary one if `isCompact`. */
+  action?: Action & Pick<ButtonProps, 'variant'>;
   secondaryAction?: Action;
   style?: StyleProp<ViewStyle>;
 }
@@ -62,7 +63,7 @@ export function StateView({
           </PerforatedPanel>
         </Rosette>
       )}
-      <View aria-live={tone === 'error' ? 'polite' : 'off'} style={styles.column}>
+      <View aria-live={tone === 'error' ? 'polite' : 'off'} style={styles.text}>
         <Text
           variant={isCompact ? 'cardTitle' : 'stampTitle'}
           align="center"
@@ -71,14 +72,14 @@ export function StateView({
           {title}
         </Text>
         {message ? (
-          <Text color="textSecondary" align="center">
+          <Text color="textSecondary" align="center" style={styles.column}>
             {message}
           </Text>
         ) : null}
       </View>
       {(action ?? secondaryAction) && (
         <View style={styles.column}>
-          {action && <Button {...action} variant={isCompact ? 'secondary' : 'primary'} />}
+          {action && <Button variant={isCompact ? 'secondary' : 'primary'} {...action} />}
           {secondaryAction && <TextButton {...secondaryAction} />}
         </View>
       )}
@@ -100,5 +101,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: 0,
   },
-  column: { width: '100%', maxWidth: MAX_TEXT_WIDTH, gap: spacing.xs },
+  text: { alignSelf: 'stretch', gap: spacing.xs },
+  column: { alignSelf: 'center', width: '100%', maxWidth: MAX_TEXT_WIDTH, gap: spacing.xs },
 });

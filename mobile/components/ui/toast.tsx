@@ -11,6 +11,8 @@ import { FadeIn } from './fade-in';
 
 const TOAST_DURATION_MS = 4000;
 const LONG_TOAST_DURATION_MS = 9000;
+/** From the top safe area; clears a back button and a tab's title. */
+const TOAST_OFFSET = sizes.touchTarget + spacing.xs;
 
 interface Toast extends ToastOptions {
   message: string;
@@ -45,9 +47,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={showToast}>
       <View style={styles.content}>{children}</View>
       {toast && (
-        <View
-          style={[styles.overlay, { top: Math.max(insets.top, spacing.xs) + sizes.touchTarget }]}
-        >
+        <View style={[styles.overlay, { top: Math.max(insets.top, spacing.xs) + TOAST_OFFSET }]}>
           <FadeIn key={toast.message} style={styles.toast}>
             <Banner
               message={toast.message}

@@ -17,6 +17,7 @@ import type { Estimate } from '@/services/api/generated';
 
 const OVERLINE = 'Median asking price';
 const MARKER_SIZE = 10;
+const VALUE_SKELETON_WIDTH = 48;
 const METRICS = [
   { label: 'Low', field: 'low' },
   { label: 'Average', field: 'average' },
@@ -73,7 +74,7 @@ export function EstimateSummarySkeleton(): ReactElement {
   const styles = useStyles();
   const valueSkeleton = (
     <View style={styles.valuePlaceholder}>
-      <Skeleton width={48} />
+      <Skeleton width={VALUE_SKELETON_WIDTH} />
     </View>
   );
 
@@ -83,7 +84,7 @@ export function EstimateSummarySkeleton(): ReactElement {
         {OVERLINE}
       </Text>
       <View style={styles.amountPlaceholder}>
-        <Skeleton width={124} height={36} />
+        <Skeleton width="40%" height={typography.screenTitle.fontSize} />
       </View>
       <View style={styles.track} />
       <MetricRow metrics={METRICS.map(({ label }) => ({ label, value: valueSkeleton }))} />

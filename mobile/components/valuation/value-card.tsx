@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FadeIn } from '@/components/ui/fade-in';
@@ -54,12 +54,10 @@ interface ValueCardProps {
   state: EstimateState;
   /** Requests a new estimate. Without it the card has no button. */
   onRetry?: () => void;
-  /** Extra content at the bottom of the card. */
-  children?: ReactNode;
 }
 
 /** The asking prices for one copy of a stamp, or the reason why there are none. */
-export function ValueCard({ state, onRetry, children }: ValueCardProps): ReactElement {
+export function ValueCard({ state, onRetry }: ValueCardProps): ReactElement {
   function renderContent(): ReactElement {
     switch (state.status) {
       case 'loading':
@@ -74,7 +72,6 @@ export function ValueCard({ state, onRetry, children }: ValueCardProps): ReactEl
   return (
     <PerforatedPanel aria-live="polite" testID="value-card">
       {renderContent()}
-      {children}
     </PerforatedPanel>
   );
 }

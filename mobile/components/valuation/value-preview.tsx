@@ -20,7 +20,7 @@ export function ValuePreview({ state }: { state: EstimateState }): ReactElement 
         return (
           <>
             <Text variant="caption">Checking prices…</Text>
-            <Skeleton width={96} height={typography.stampTitle.lineHeight} />
+            <Skeleton width="50%" height={typography.stampTitle.lineHeight} />
           </>
         );
       default:

@@ -119,10 +119,10 @@ test.describe('with threads', () => {
   test('error', async ({ page }) => {
     await failRequests(page, '/chat/**');
     await page.goto('/chat');
-    await expect(page.getByText('Couldn’t load your chats')).toBeVisible();
+    await expect(page.getByText('Couldn’t load conversations')).toBeVisible();
     await captureScreen(page, 'chat-error');
     await page.goto(`/threads/${threadId}`);
-    await expect(page.getByText('Couldn’t load this chat')).toBeVisible();
+    await expect(page.getByText('Couldn’t load this conversation')).toBeVisible();
     await captureScreen(page, 'thread-error');
   });
 });

@@ -60,7 +60,7 @@ test.describe('one stale stamp', () => {
     await setScenario({ market_delay_ms: 4_000 });
     await openStampDetail(page, item);
     await captureScreen(page, 'stamp-stale');
-    await page.getByRole('button', { name: 'Update now' }).click();
+    await page.getByRole('button', { name: 'Refresh now' }).click();
     await captureScreen(page, 'stamp-refreshing');
     await expect(page.getByText('Value updated')).toBeVisible();
     await captureScreen(page, 'stamp-refreshed');
@@ -71,7 +71,7 @@ test.describe('one stale stamp', () => {
     await updateItem(user, item, { condition: 'mint' });
     await openStampDetail(page, item);
     await captureScreen(page, 'stamp-out-of-date');
-    await page.getByRole('button', { name: 'Update now' }).click();
+    await page.getByRole('button', { name: 'Refresh now' }).click();
     await expect(page.getByTestId('item-value')).toHaveText('No price');
     await captureScreen(page, 'stamp-unpriced');
   });

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/ui/banner';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { useCollectionState } from '@/contexts/collection-context';
 import { useIsOnline } from '@/contexts/connectivity-context';
 import { formatDate } from '@/lib/dates';
 import { formatCount } from '@/lib/stamp-text';
 
 /** Gives the date of the last sync while offline. */
-export function OfflineBanner(): ReactElement | null {
+export function CollectionOfflineBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const syncedAt = useCollectionState((state) => state.syncedAt);
   const pendingCount = useCollectionState((state) => state.pendingEdits.length);
@@ -16,8 +16,7 @@ export function OfflineBanner(): ReactElement | null {
   }
 
   return (
-    <Banner
-      icon="cloud-offline-outline"
+    <OfflineBanner
       message={`Offline – values as of ${formatDate(syncedAt)}`}
       detail={
         pendingCount > 0

@@ -12,12 +12,12 @@ import type { Scan } from '@/services/api/generated';
 /** Small enough that the median price is visible without scrolling on a 568-point screen. */
 const WINDOW_HEIGHT_RATIO = 0.18;
 
-export function useScanPhotoHeight(): number {
+export function useResultPhotoHeight(): number {
   return Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
 }
 
-export function ScanPhoto({ scan }: { scan: Scan }): ReactElement {
-  const height = useScanPhotoHeight();
+export function ResultPhoto({ scan }: { scan: Scan }): ReactElement {
+  const height = useResultPhotoHeight();
   const [isViewerVisible, setIsViewerVisible] = useState(false);
   const capturedUri = useScanPhotoUri(scan.id);
   const downloadedUri = usePhotoUri(capturedUri ? null : scan.image_key, 'full');
