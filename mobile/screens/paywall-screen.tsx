@@ -23,6 +23,7 @@ import { useCheckout } from '@/hooks/use-checkout';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { describeRenewalTerms, sortOffers } from '@/lib/plans';
 import type { Plan } from '@/services/api/generated';
 
@@ -54,6 +55,7 @@ export function PaywallScreen(): ReactElement {
   const isOnline = useIsOnline();
   const goBack = useGoBack();
   const isNarrowScreen = useIsNarrowScreen();
+  const isShortScreen = useIsShortScreen();
   const hasLargeText = useHasLargeText();
   const checkout = useCheckout();
   const plans = useQuery({
@@ -111,7 +113,8 @@ export function PaywallScreen(): ReactElement {
       <Text variant={isNarrowScreen ? 'sectionTitle' : 'screenTitle'} accessibilityRole="header">
         Identify and value all your stamps.
       </Text>
-      <BenefitList />
+      {/* On a short screen the plans come first, so that all three are visible. */}
+      {!isShortScreen && <BenefitList />}
       {plans.isPending && <PlanListSkeleton />}
       {selectedOffer && (
         <PlanList
@@ -130,6 +133,7 @@ export function PaywallScreen(): ReactElement {
           action={{ label: 'Try again', onPress: () => void plans.refetch() }}
         />
       )}
+      {isShortScreen && <BenefitList />}
       {/* With large text, a pinned footer would leave no room for the plans. */}
       {hasLargeText && footer}
     </Screen>

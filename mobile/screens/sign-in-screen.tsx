@@ -9,7 +9,7 @@ import { Rosette } from '@/components/ui/rosette';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/constants/theme';
-import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { extractCode, parseLinkEmail } from '@/lib/sign-in-input';
 import { NotFoundScreen } from '@/screens/not-found-screen';
 
@@ -17,7 +17,7 @@ const ROSETTE_SIZE = 96;
 
 /** Code entry. Welcome opens it with `email`; the mailed link adds `code`. */
 export function SignInScreen(): ReactElement {
-  const isNarrowScreen = useIsNarrowScreen();
+  const isShortScreen = useIsShortScreen();
   const params = useLocalSearchParams();
   if (!params.email) {
     return <NotFoundScreen />;
@@ -28,7 +28,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen header={<BackHeader onBack={() => router.dismissTo('/welcome')} />}>
       <View style={styles.introduction}>
-        {!isNarrowScreen && (
+        {!isShortScreen && (
           <Rosette size={ROSETTE_SIZE}>
             <Icon name="mail-open-outline" size={sizes.iconLarge} />
           </Rosette>
@@ -48,5 +48,5 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xs },
+  introduction: { gap: spacing.xs, paddingBottom: spacing.xs },
 });

@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.xs,
+    gap: spacing.xs,
   },
 });

@@ -7,7 +7,7 @@ import type { IconName } from '@/components/ui/icon';
 import { StateView } from '@/components/ui/state-view';
 import { TextButton } from '@/components/ui/text-button';
 import { spacing } from '@/constants/theme';
-import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import type { PhotoIntake } from '@/hooks/use-photo-intake';
 
 interface CameraNoticeProps {
@@ -27,13 +27,13 @@ export function CameraNotice({
   secondaryAction,
   ...stateProps
 }: CameraNoticeProps): ReactElement {
-  const isNarrowScreen = useIsNarrowScreen();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.container}>
       <StateView
         {...stateProps}
         action={{ ...action, variant: 'primary' }}
-        isCompact={isNarrowScreen}
+        isCompact={isShortScreen}
         style={styles.state}
       />
       <View style={styles.alternatives}>

@@ -12,6 +12,7 @@ import { ZOOM_CONTROL_INSET, ZoomControl } from '@/components/scan/zoom-control'
 import { Text } from '@/components/ui/text';
 import { radii, sizes } from '@/constants/theme';
 import type { CameraSettings } from '@/hooks/use-camera-settings';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import type { PhotoIntake } from '@/hooks/use-photo-intake';
@@ -19,6 +20,8 @@ import { toAbsoluteLayout } from '@/lib/geometry';
 import { calculateViewfinderLayout } from '@/lib/viewfinder-layout';
 
 const GUIDE_ARM_RATIO = 0.16;
+const FRAMING_HINT = 'Lay it flat and keep the perforations in view.';
+const FOCUS_HINT = 'Blurry? Move back and zoom in.';
 
 interface LiveCameraProps {
   /** The camera device is released while this is false. */
@@ -37,6 +40,8 @@ export function LiveCamera({
   const cameraRef = useRef<CameraView>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
+  const isHintCompact = isNarrowScreen || hasLargeText;
   const { onLayout, ...frameSize } = useLayoutSize();
   const { guide, preview, guideRatio } = calculateViewfinderLayout(frameSize, ZOOM_CONTROL_INSET);
 
@@ -83,12 +88,13 @@ export function LiveCamera({
           </>
         )}
       </PhotoSurface>
-      <View style={!isNarrowScreen && styles.spaciousHint}>
+      <View style={!isHintCompact && styles.spaciousHint}>
         {intake.importProgress ? (
           <LabeledProgress label="Preparing photos" {...intake.importProgress} />
         ) : (
-          <Text variant={isNarrowScreen ? 'caption' : 'body'} color="textSecondary" align="center">
-            {'Lay it flat and keep the perforations in view.\nBlurry? Move back and zoom in.'}
+          <Text variant={isHintCompact ? 'caption' : 'body'} color="textSecondary" align="center">
+            {/* With large text, both hints would take half of the viewfinder's height. */}
+            {hasLargeText ? FRAMING_HINT : `${FRAMING_HINT}\n${FOCUS_HINT}`}
           </Text>
         )}
       </View>

@@ -10,10 +10,12 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/constants/theme';
 import { useAccount, useSubscription } from '@/contexts/session-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { summarizeSubscription } from '@/lib/subscription-summary';
 
 export function MembershipGroup(): ReactElement {
   const router = useRouter();
+  const hasLargeText = useHasLargeText();
   const { email } = useAccount();
   const { subscription, isSubscribed } = useSubscription();
   const summary = subscription && summarizeSubscription(subscription);
@@ -21,15 +23,15 @@ export function MembershipGroup(): ReactElement {
   return (
     <ListGroup>
       <View accessible style={styles.account}>
-        <BrandMark size={sizes.touchTarget} />
+        {!hasLargeText && <BrandMark size={sizes.touchTarget} />}
         <View style={styles.details}>
-          <View style={styles.text}>
-            <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
-              {email ?? 'Signed in with Apple'}
+          <Text variant="rowTitle">{email ?? 'Signed in with Apple'}</Text>
+          <View style={styles.status}>
+            <Text variant="caption" style={styles.text}>
+              {summary?.detail ?? 'No subscription'}
             </Text>
-            <Text variant="caption">{summary?.detail ?? 'No subscription'}</Text>
+            {summary && <Badge {...summary.badge} />}
           </View>
-          {summary && <Badge {...summary.badge} />}
         </View>
       </View>
       {!isSubscribed && (
@@ -47,8 +49,8 @@ export function MembershipGroup(): ReactElement {
 
 const styles = StyleSheet.create({
   account: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
-  details: {
-    flex: 1,
+  details: { flex: 1 },
+  status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { IconButton } from './icon-button';
 import { TextField, type TextFieldProps } from './text-field';
 
 interface SearchFieldProps extends Pick<TextFieldProps, 'style' | 'autoFocus'> {
-  /** The placeholder and the accessible name. */
+  /** The accessible name, and the placeholder unless the text size is large. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -15,11 +16,12 @@ interface SearchFieldProps extends Pick<TextFieldProps, 'style' | 'autoFocus'> {
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { label, value, onChangeText } = props;
+  const hasLargeText = useHasLargeText();
   return (
     <TextField
       {...props}
       isLabelHidden
-      placeholder={label}
+      placeholder={hasLargeText ? 'Search' : label}
       icon="search-outline"
       autoCapitalize="none"
       autoCorrect={false}

@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -34,6 +35,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasTwoColumns = useHasLargeText() && options.length % 2 === 0;
   return (
     <View accessibilityRole="radiogroup" accessibilityLabel={label} style={[styles.group, style]}>
       <View style={styles.outline} />
@@ -49,7 +51,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => {
               if (!isSelected) onChange(option.value);
             }}
-            style={styles.target}
+            style={[styles.target, hasTwoColumns && styles.halfWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="captionStrong" color={isSelected ? 'text' : 'textSecondary'}>
@@ -73,11 +75,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.sheet,
   },
   target: { flexGrow: 1, padding: spacing.xxs },
+  halfWidth: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xxs,
+    padding: spacing.xxs,
     borderRadius: radii.sheet - spacing.xxs,
     // Clipping keeps the radius on Android when the background color is set after mounting.
     overflow: 'hidden',

@@ -78,7 +78,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
   disabled: { opacity: opacities.disabled },
-  input: { flex: 1, minWidth: 0, minHeight: sizes.input - 2 * sizes.border },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input - 2 * sizes.border,
+    paddingVertical: spacing.xs,
+  },
   multiline: {
     minHeight: 1.5 * sizes.input,
     maxHeight: 4 * sizes.input,
