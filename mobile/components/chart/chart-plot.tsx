@@ -10,6 +10,8 @@ import { useTheme } from '@/contexts/theme-context';
 import type { ChartLayout } from '@/lib/chart-layout';
 import type { ChartPoint } from '@/lib/chart-scale';
 
+import { SERIES_SHAPES } from './series-shapes';
+
 const LINE_WIDTH = 2;
 const DOT_RADIUS = 2.75;
 const MIN_DOT_SPACING = 12;
@@ -64,6 +66,7 @@ export const ChartPlot = memo(function ChartPlot({
       {bandData.length > 1 && (
         <VictoryArea
           {...seriesProps}
+          dataComponent={SERIES_SHAPES.area}
           data={bandData}
           style={{ data: { fill: colors.accentSecondaryTint, stroke: 'none' } }}
         />
@@ -81,12 +84,14 @@ export const ChartPlot = memo(function ChartPlot({
       {!singlePoint && hasAreaFill && (
         <VictoryArea
           {...seriesProps}
+          dataComponent={SERIES_SHAPES.area}
           style={{ data: { fill: `url(#${gradientId})`, stroke: 'none' } }}
         />
       )}
       {!singlePoint && (
         <VictoryLine
           {...seriesProps}
+          dataComponent={SERIES_SHAPES.line}
           style={{
             data: {
               stroke: colors.accent,
@@ -100,6 +105,7 @@ export const ChartPlot = memo(function ChartPlot({
       {width / points.length >= MIN_DOT_SPACING && (
         <VictoryScatter
           {...seriesProps}
+          dataComponent={SERIES_SHAPES.point}
           size={DOT_RADIUS}
           style={{ data: { fill: colors.accent } }}
         />
