@@ -6,6 +6,8 @@ export const SMALL_PHONE = {
   insets: { top: 20, bottom: 0 },
 };
 
+const INSETS_DELAY_MS = 500;
+
 // An override lasts only as long as the DevTools session that set it.
 const devToolsSessions = new WeakMap<Page, CDPSession>();
 
@@ -15,5 +17,9 @@ export async function emulatePhone(page: Page, { viewport, insets } = PHONE) {
     devToolsSessions.set(page, await page.context().newCDPSession(page));
   }
   await devToolsSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  if (page.url() !== 'about:blank') {
+    // A sheet reads the insets only when the window is resized, so the app must have them first.
+    await page.waitForTimeout(INSETS_DELAY_MS);
+  }
   await page.setViewportSize(viewport);
 }
