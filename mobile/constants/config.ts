@@ -1,5 +1,5 @@
-// Expo inlines these variables when it bundles the app. The fallbacks use a reserved domain, so a
-// build without its configuration cannot send data anywhere.
+// Expo inlines these variables when it bundles the app. app.config.ts requires them for a release
+// build. The fallbacks use a reserved domain, so any other bundle cannot send data anywhere.
 export const API_URL = (process.env.EXPO_PUBLIC_API_URL || 'https://api.perfora.invalid').replace(
   /\/$/,
   '',

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
 import { useScanQueueActions } from '@/contexts/scan-queue-context';
 import { useServices } from '@/contexts/services-context';
-import { useSession, useSubscription } from '@/contexts/session-context';
+import { useSession, useSessionToken, useSubscription } from '@/contexts/session-context';
 import { listSamplePhotos } from '@/dev/dev-api';
 import {
   getBillingScenario,
@@ -24,6 +24,7 @@ import {
 import { useStandIns } from '@/dev/use-stand-ins';
 import type { SubscriptionStatus } from '@/services/api/generated';
 
+const SAMPLE_PHOTO_PATH = 'dev/sample.jpg';
 const SUBSCRIPTION_STATUSES: SubscriptionStatus[] = ['active', 'trialing', 'expired'];
 const BILLING_SCENARIOS: BillingScenario[] = [
   'success',
@@ -92,11 +93,17 @@ function BillingScenarioOptions(): ReactElement {
 }
 
 function SamplePhotoList(): ReactElement {
-  const { apiUrl } = useServices();
+  const { apiUrl, fileStore } = useServices();
+  const token = useSessionToken();
   const { reviewPhoto } = useScanQueueActions();
   const samples = useQuery({ queryKey: ['dev-samples'], queryFn: listSamplePhotos });
   const review = useMutation({
-    mutationFn: (file: string) => reviewPhoto(`${apiUrl}/dev/samples/${file}`),
+    mutationFn: async (file: string) => {
+      // On a phone, the scan queue can copy only a local file.
+      await fileStore.downloadFile(`${apiUrl}/dev/samples/${file}`, SAMPLE_PHOTO_PATH, { token });
+      const uri = await fileStore.resolveUri(SAMPLE_PHOTO_PATH);
+      if (uri) await reviewPhoto(uri);
+    },
     onSuccess: () => router.dismissTo('/scan'),
   });
 

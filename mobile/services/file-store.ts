@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 export interface DownloadOptions {
   /** The session token, sent as a bearer header. */
@@ -68,8 +69,8 @@ export const deviceFileStore: FileStore = {
 
   async listFiles(path) {
     const directory = new Directory(Paths.document, path);
-    // `list` synchronously creates a native object per file, and there are two files per item.
-    return directory.exists ? (directory.info().files ?? []) : [];
+    // `list` and `info` block the JavaScript thread for each file, and there are two per item.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
 
   async deleteFile(path) {

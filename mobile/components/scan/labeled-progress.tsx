@@ -18,7 +18,7 @@ export function LabeledProgress({
 }: LabeledProgressProps): ReactElement {
   return (
     <View style={styles.container}>
-      <View aria-live="polite" style={styles.row}>
+      <View accessible aria-live="polite" style={styles.row}>
         <Text variant="captionStrong">{label}</Text>
         <Text variant="caption">{`${completedCount} of ${totalCount} done`}</Text>
       </View>

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { sizes, spacing } from '@/constants/theme';
 import { useScanQueueActions, useScanState } from '@/contexts/scan-queue-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { describeScan } from '@/services/scans/scan-messages';
 import type { ScanRecord } from '@/services/scans/scan-record';
 
@@ -15,9 +16,10 @@ export function ScanProgress({ scan }: { scan: ScanRecord }): ReactElement {
   const { cancelScan } = useScanQueueActions();
   const uploadProgress = useScanState((state) => state.uploadProgressById[scan.id] ?? 0);
   const { title, detail } = describeScan(scan);
+  useAnnouncement(title);
   return (
     <>
-      <View aria-live="polite" style={styles.description}>
+      <View style={styles.description}>
         <Text variant="cardTitle" align="center">
           {title}
         </Text>

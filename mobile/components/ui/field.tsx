@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Text } from './text';
 
@@ -16,6 +17,7 @@ interface FieldProps {
 
 /** Lays out a form control with its label above and its hint or error below. */
 export function Field({ label, hint, error, children, style }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label ? (
@@ -25,7 +27,7 @@ export function Field({ label, hint, error, children, style }: FieldProps): Reac
       ) : null}
       {children}
       {error ? (
-        <Text variant="caption" color="error" accessibilityRole="alert" aria-live="polite">
+        <Text variant="caption" color="error" accessibilityRole="alert">
           {error}
         </Text>
       ) : null}

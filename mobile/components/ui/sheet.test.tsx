@@ -1,6 +1,6 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, ScrollView, TextInput } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { pressButton } from '@/test/press-button';
@@ -91,4 +91,16 @@ it('closes when the user discards unsaved changes', async () => {
   await pressButton('Discard');
 
   await expectSheetToClose();
+});
+
+it('scrolls to the focused input when the keyboard shrinks the sheet', async () => {
+  await openSheet();
+  const [scrollView] = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
+    measureLayout: (_content, onSuccess) => onSuccess(0, 400, 300, 75),
+  });
+
+  await fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 350 } } });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 157, animated: false });
 });

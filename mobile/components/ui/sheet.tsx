@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
+import { useScrollToFocusedInput } from '@/hooks/use-scroll-to-focused-input';
 
 import { DiscardChangesDialog } from './discard-changes-dialog';
 import { IconButton } from './icon-button';
@@ -58,6 +59,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { scrollRef, contentRef, onLayout } = useScrollToFocusedInput();
   useSheetFocusTrap(isOpen);
 
   function requestClose(): void {
@@ -133,8 +135,15 @@ export function Sheet({
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollRef}
+        onLayout={onLayout}
+        keyboardShouldPersistTaps="handled"
+      >
         <View
+          ref={contentRef}
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
           role="dialog"
           onAccessibilityEscape={requestClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}

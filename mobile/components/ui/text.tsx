@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { typography, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
@@ -9,6 +13,8 @@ export const MAX_FONT_SCALE = 2;
 const MAX_FONT_SIZE = 56;
 /** A longer amount would reach the edges of a value panel, so it starts one size smaller. */
 const MAX_FULL_SIZE_AMOUNT_LENGTH = 10;
+/** The ascent plus the descent of Source Serif 4, in ems. */
+const SERIF_LINE_HEIGHT_RATIO = 1.371;
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   overline: 'accent',
@@ -20,8 +26,20 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
-  /** Keeps the text on one line by reducing its size. The default for `amount`. */
+  /** Keeps serif text on one line by reducing its size. The default for `amount`. */
   shrinkToFit?: boolean;
+}
+
+/**
+ * Keeps the height of a line without setting `lineHeight`, which iOS does not shrink with the font.
+ * Where layout rounding leaves a frame slightly lower than it, no size fits and iOS uses 4 points.
+ */
+function convertLineHeightToMargin({
+  lineHeight = 0,
+  ...style
+}: TextStyle & { fontSize: number }): TextStyle {
+  const marginVertical = (lineHeight - style.fontSize * SERIF_LINE_HEIGHT_RATIO) / 2;
+  return { ...style, marginVertical, includeFontPadding: false };
 }
 
 export function Text({
@@ -46,7 +64,11 @@ export function Text({
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / variantStyle.fontSize)}
       adjustsFontSizeToFit={shrinkToFit}
       numberOfLines={shrinkToFit ? 1 : undefined}
-      style={[variantStyle, { color: colors[color], textAlign: align }, style]}
+      style={[
+        shrinkToFit ? convertLineHeightToMargin(variantStyle) : variantStyle,
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );
