@@ -102,6 +102,7 @@ const config: ExpoConfig = {
         cameraPermission: CAMERA_PERMISSION,
         microphonePermission: false,
         recordAudioAndroid: false,
+        // Omits Google's ML Kit. On Android this also needs `buildFromSource` in package.json.
         barcodeScannerEnabled: false,
       },
     ],

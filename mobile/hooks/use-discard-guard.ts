@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 interface DiscardGuard {
@@ -24,6 +24,11 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     if (hasUnsavedChanges) setBlocked({ action });
     else action();
   }
+
+  // iOS reports a prevented back swipe during its transition, when a modal can freeze the screen.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasUnsavedChanges });
+  }, [navigation, hasUnsavedChanges]);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) =>
     confirmDiscard(() => navigation.dispatch(data.action)),

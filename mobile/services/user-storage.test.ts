@@ -61,3 +61,13 @@ it('discards a write that follows the removal of all entries', async () => {
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+it('reads many entries in batches', async () => {
+  const expected = Array.from({ length: 600 }, (_, index) => index);
+  await storage.writeMany(expected.map((value) => [`items/${value}`, value]));
+
+  const { values } = await storage.readAll('items/', z.number());
+
+  expect(values).toEqual(expected);
+  expect(AsyncStorage.multiGet.mock.calls.map(([keys]) => keys.length)).toEqual([250, 250, 100]);
+});

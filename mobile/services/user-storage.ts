@@ -3,6 +3,8 @@ import type { ZodType } from 'zod';
 
 /** Entries of another version read as invalid, so an increment needs a migration. */
 const FORMAT_VERSION = 1;
+/** On a phone, `multiGet` takes quadratic time in its key count, and merges concurrent calls. */
+const READ_BATCH_SIZE = 250;
 
 interface StoredEntries<T> {
   values: T[];
@@ -21,6 +23,15 @@ function parseEntry<T>(json: string | null, schema: ZodType<T>): T | null {
   } catch {
     return null;
   }
+}
+
+async function readInBatches(storageKeys: string[]): Promise<[string, string | null][]> {
+  const entries: [string, string | null][] = [];
+  for (let start = 0; start < storageKeys.length; start += READ_BATCH_SIZE) {
+    const batch = await AsyncStorage.multiGet(storageKeys.slice(start, start + READ_BATCH_SIZE));
+    entries.push(...batch);
+  }
+  return entries;
 }
 
 /** One user's JSON entries on this device. Every method rejects if the storage itself fails. */
@@ -43,7 +54,7 @@ export class UserStorage {
   /** Reads every entry whose key starts with `prefix`, in no particular order. */
   async readAll<T>(prefix: string, schema: ZodType<T>): Promise<StoredEntries<T>> {
     const keys = await this.listKeys(prefix);
-    const entries = await AsyncStorage.multiGet(keys.map((key) => this.keyPrefix + key));
+    const entries = await readInBatches(keys.map((key) => this.keyPrefix + key));
     const result: StoredEntries<T> = { values: [], invalidKeys: [] };
     for (const [storageKey, json] of entries) {
       const value = parseEntry(json, schema);

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import type { Action } from './button';
 import { Icon, type IconName } from './icon';
@@ -41,11 +42,12 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { color, defaultIcon } = APPEARANCES[tone];
+  useAnnouncement(message);
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${color}Tint`] }, style]}>
       <Icon name={icon ?? defaultIcon} color={color} />
       <View style={styles.content}>
-        <View accessible accessibilityRole="alert" aria-live="polite" style={styles.message}>
+        <View accessible accessibilityRole="alert" style={styles.message}>
           <Text variant="captionStrong">{message}</Text>
           {detail ? <Text variant="caption">{detail}</Text> : null}
         </View>

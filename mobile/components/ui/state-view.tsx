@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Button, type Action, type ButtonProps } from './button';
 import { FadeIn } from './fade-in';
@@ -49,6 +50,7 @@ export function StateView({
   const { height: windowHeight } = useWindowDimensions();
   const size = Math.min(MAX_ROSETTE_SIZE, Math.round(windowHeight * 0.32));
   const iconColor = tone === 'error' ? 'error' : 'accent';
+  useAnnouncement(tone === 'error' ? title : undefined);
 
   return (
     <FadeIn style={[styles.container, style]}>
@@ -63,7 +65,7 @@ export function StateView({
           </PerforatedPanel>
         </Rosette>
       )}
-      <View aria-live={tone === 'error' ? 'polite' : 'off'} style={styles.text}>
+      <View style={styles.text}>
         <Text
           variant={isCompact ? 'cardTitle' : 'stampTitle'}
           align="center"

@@ -1,4 +1,5 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { useToast, type ToastOptions } from '@/contexts/toast-context';
 
@@ -36,4 +37,10 @@ it('runs the action on press', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'View' }));
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('announces its message to screen readers once', async () => {
+  await showToast('Saved');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Saved']]);
 });

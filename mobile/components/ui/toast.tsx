@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing } from '@/constants/theme';
@@ -26,8 +26,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   const showToast = useCallback<ShowToast>((message, options) => {
     setToast({ message, ...options });
-    // Android announces the banner's live region; iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
   useEffect(() => {
