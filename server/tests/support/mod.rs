@@ -9,6 +9,7 @@ mod items;
 mod market;
 mod postgres_server;
 mod production_server;
+mod raw_request;
 mod scans;
 mod valuation;
 
@@ -17,5 +18,6 @@ pub use client::*;
 pub use item_fixtures::*;
 pub use items::*;
 pub use production_server::*;
+pub use raw_request::*;
 pub use scans::*;
 pub use valuation::*;
