@@ -13,7 +13,7 @@ import { apiMock, buildErrorBody } from '@/test/api-mock';
 import { buildAccount, buildSessionResponse } from '@/test/builders/account';
 import { buildItem, buildSummary } from '@/test/builders/item';
 import { FakeWebSocket } from '@/test/fake-web-socket';
-import { getCurrentSession, returnToForeground, setIsOnline } from '@/test/render';
+import { getCurrentSession, returnToForeground, setAppState, setIsOnline } from '@/test/render';
 import { renderWithCollection } from '@/test/render-collection';
 
 const OTHER_ACCOUNT = buildAccount({ id: '22222222-2222-4222-8222-222222222222' });
@@ -54,6 +54,14 @@ describe('sync', () => {
     await triggerSync();
 
     await waitForValue('5.00');
+  });
+
+  it('closes the event socket in the background', async () => {
+    await renderConsumer();
+
+    await setAppState('background');
+
+    expect(FakeWebSocket.getLatest().close).toHaveBeenCalled();
   });
 
   it('sends an offline edit on reconnection', async () => {

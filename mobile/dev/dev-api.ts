@@ -3,7 +3,7 @@ import { sendRequest } from '@/services/api/http-client';
 
 // The dev server's own routes, which are not part of openapi.json.
 
-export interface SamplePhoto {
+interface SamplePhoto {
   file: string;
   title: string;
 }

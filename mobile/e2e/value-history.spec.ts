@@ -3,14 +3,12 @@ import { expect, test } from './support/fixtures';
 import { getChart, openStampDetail, openValueHistory, scrubChart } from './support/stamp-detail';
 
 test('acceptance 10: refresh builds history', async ({ page, user }) => {
-  const today = new Date().toISOString().slice(0, 10);
-  const listSnapshotDates = async () =>
-    (await user.callApi('GET', '/collection/history')).snapshots.map(({ date }) => date);
+  const listSnapshots = async () => (await user.callApi('GET', '/collection/history')).snapshots;
   await user.addItems({ count: 1, priced_days_ago: 8 });
   const [item] = await listItems(user);
   await openStampDetail(page, item);
   await expect(getChart(page)).toHaveAttribute('aria-valuetext', /1 of 1$/);
-  expect(await listSnapshotDates()).not.toContain(today);
+  const previousSnapshots = await listSnapshots();
 
   await page.getByRole('button', { name: 'Back to Collection' }).click();
   await page.getByRole('button', { name: 'Refresh values' }).click();
@@ -18,7 +16,9 @@ test('acceptance 10: refresh builds history', async ({ page, user }) => {
 
   await getItemRow(page, item).click();
   await expect(getChart(page)).toHaveAttribute('aria-valuetext', /2 of 2$/);
-  expect(await listSnapshotDates()).toContain(today);
+  const snapshots = await listSnapshots();
+  expect(snapshots).toHaveLength(previousSnapshots.length + 1);
+  expect(snapshots.at(-1).date).toBe(snapshots.at(-1).created_at.slice(0, 10));
 });
 
 test('added copies are not a price change', async ({ page, user }) => {
@@ -52,7 +52,9 @@ test.describe('with a year of history', () => {
     page,
     device,
   }) => {
-    await page.waitForLoadState('networkidle');
+    await page.waitForFunction(() =>
+      Object.keys(localStorage).some((key) => key.endsWith('/collection-history/1y')),
+    );
     await device.goOffline();
     await openValueHistory(page);
 

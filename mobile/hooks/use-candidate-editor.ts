@@ -16,7 +16,7 @@ import {
 import { getErrorMessage } from '@/services/api/error-messages';
 import { updateScan, type Candidate, type ScanUpdate } from '@/services/api/generated';
 
-export interface CandidateEditor {
+interface CandidateEditor {
   form: UseFormReturn<StampFormValues, unknown, StampFieldValues>;
   isEditing: boolean;
   hasUnappliedCorrections: boolean;

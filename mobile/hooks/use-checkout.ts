@@ -10,7 +10,7 @@ import { BillingError, type BillingErrorCode, type Purchase } from '@/services/b
 export type CheckoutOutcome =
   BillingErrorCode | 'subscribed' | 'unconfirmed' | 'nothing_to_restore' | 'restore_failed';
 
-export type CheckoutRequest = Plan | 'restore';
+type CheckoutRequest = Plan | 'restore';
 
 /** Buys a plan or restores a purchase, then has the server verify it. The data is the outcome. */
 export function useCheckout(): UseMutationResult<CheckoutOutcome, Error, CheckoutRequest> {

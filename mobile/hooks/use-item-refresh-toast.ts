@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useToast } from '@/contexts/toast-context';
-import { describeItemRefresh } from '@/lib/item-refresh';
+import { describeItemRefresh } from '@/lib/refresh-text';
 import { hasErrorCode } from '@/services/api/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { Item, RefreshOutcome } from '@/services/api/generated';

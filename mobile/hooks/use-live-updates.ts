@@ -1,15 +1,10 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { useIsOnline } from '@/contexts/connectivity-context';
 import { useServices } from '@/contexts/services-context';
 import { useSession, useSessionToken } from '@/contexts/session-context';
+import { useIsForeground } from '@/hooks/use-is-foreground';
 import { connectLiveUpdates } from '@/services/live-updates';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** Keeps the event socket open while the app is online and in the foreground. */
 export function useLiveUpdates(onItemsChanged: () => void): void {
@@ -17,8 +12,8 @@ export function useLiveUpdates(onItemsChanged: () => void): void {
   const { accountService } = useSession();
   const token = useSessionToken();
   const isOnline = useIsOnline();
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
-  const shouldConnect = isOnline && appState !== 'background';
+  const isForeground = useIsForeground();
+  const shouldConnect = isOnline && isForeground;
 
   useEffect(() => {
     if (shouldConnect) {

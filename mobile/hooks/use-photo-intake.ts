@@ -10,7 +10,7 @@ import { createGuideCrop } from '@/lib/crop';
 import { pickPhotos } from '@/services/photo-picker';
 import { describePhotoError } from '@/services/scans/scan-messages';
 
-export interface ImportProgress {
+interface ImportProgress {
   completedCount: number;
   totalCount: number;
 }

@@ -7,14 +7,8 @@ import {
   type AnimatedStyle,
 } from 'react-native-reanimated';
 
-import {
-  applyPan,
-  applyZoom,
-  IDENTITY_TRANSFORM,
-  MIN_SCALE,
-  type Offset,
-  type Viewport,
-} from '@/lib/zoom';
+import type { Point, Size } from '@/lib/geometry';
+import { applyPan, applyZoom, IDENTITY_TRANSFORM, MIN_SCALE } from '@/lib/zoom';
 
 const DOUBLE_TAP_FACTOR = 3;
 
@@ -25,10 +19,10 @@ interface PhotoZoom {
   zoomByFactor: (factor: number) => void;
 }
 
-export function usePhotoZoom(viewport: Viewport): PhotoZoom {
+export function usePhotoZoom(viewport: Size): PhotoZoom {
   const transform = useSharedValue(IDENTITY_TRANSFORM);
 
-  const getCenterOffset = (x: number, y: number): Offset => {
+  const getCenterOffset = (x: number, y: number): Point => {
     'worklet';
     return { x: x - viewport.width / 2, y: y - viewport.height / 2 };
   };

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-export interface Prompt {
+interface Prompt {
   isOpen: boolean;
   /** Opens the prompt, and resolves when it closes. */
   open: () => Promise<void>;

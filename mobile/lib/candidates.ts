@@ -1,20 +1,9 @@
 import { normalizeSearchText } from '@/lib/search-text';
-import { capitalizeFirstLetter } from '@/lib/stamp-text';
 import type { Candidate, Item, StampDetails } from '@/services/api/generated';
+import { capitalizeFirstLetter, STAMP_FIELD_LABELS, type StampField } from '@/lib/stamp-text';
 
 const MIN_MEDIUM_CONFIDENCE = 40;
 const MIN_HIGH_CONFIDENCE = 75;
-
-type StampField = keyof StampDetails;
-
-const FIELD_LABELS: [StampField, string][] = [
-  ['country', 'country'],
-  ['year', 'year'],
-  ['denomination', 'denomination'],
-  ['colour', 'colour'],
-  ['issue_name', 'issue name'],
-  ['catalogue_hint', 'catalogue hint'],
-];
 
 export type ConfidenceLevel = 'low' | 'medium' | 'high' | 'corrected';
 
@@ -36,9 +25,9 @@ function hasEqualField(first: StampDetails, second: StampDetails, field: StampFi
 
 /** One phrase for each field in which `alternative` differs from `selected`. */
 export function describeDifferences(alternative: StampDetails, selected: StampDetails): string[] {
-  return FIELD_LABELS.filter(([field]) => !hasEqualField(alternative, selected, field))
+  return STAMP_FIELD_LABELS.filter(([field]) => !hasEqualField(alternative, selected, field))
     .map(([field, label]) => {
-      if (!alternative[field]) return `no ${label}`;
+      if (!alternative[field]) return `no ${label.toLowerCase()}`;
       if (!selected[field]) return `${label}: ${alternative[field]}`;
       return `${alternative[field]} instead of ${selected[field]}`;
     })

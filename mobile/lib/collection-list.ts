@@ -5,7 +5,7 @@ import type { Item } from '@/services/api/generated';
 export type SortOrder = 'value' | 'dateAdded' | 'name';
 
 /** An item with the keys that search and sorting compare. */
-export interface ListEntry {
+interface ListEntry {
   item: Item;
   searchText: string;
   nameKey: string;
@@ -13,7 +13,7 @@ export interface ListEntry {
   createdAt: number;
 }
 
-export interface ListFilter {
+interface ListFilter {
   query: string;
   /** Null selects every country. */
   country: string | null;

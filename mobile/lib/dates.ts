@@ -1,7 +1,7 @@
 import { formatCount } from '@/lib/stamp-text';
 
 /** A `Date`, epoch milliseconds, an RFC 3339 timestamp or a `YYYY-MM-DD` calendar date. */
-export type DateInput = Date | number | string;
+type DateInput = Date | number | string;
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -55,7 +55,7 @@ export function formatMonthYear(input: DateInput): string {
 }
 
 /** `9:41 AM` */
-export function formatTime(input: DateInput): string {
+function formatTime(input: DateInput): string {
   return formatDateFields(input, { hour: 'numeric', minute: '2-digit' });
 }
 

@@ -1,15 +1,10 @@
 import type { ItemChanges } from '@/lib/item-edits';
-import { CONDITION_LABELS } from '@/lib/stamp-text';
+import { CONDITION_LABELS, STAMP_FIELD_LABELS } from '@/lib/stamp-text';
 import type { FailedEdit } from '@/services/collection/edit-queue';
 
 const FIELD_LABELS: [Exclude<keyof ItemChanges, 'deleted'>, string][] = [
   ['title', 'Title'],
-  ['country', 'Country'],
-  ['year', 'Year'],
-  ['denomination', 'Denomination'],
-  ['colour', 'Colour'],
-  ['issue_name', 'Issue name'],
-  ['catalogue_hint', 'Catalogue hint'],
+  ...STAMP_FIELD_LABELS,
   ['condition', 'Condition'],
   ['quantity', 'Quantity'],
   ['notes', 'Notes'],

@@ -1,6 +1,12 @@
 import { parseMinorUnits } from '@/lib/money';
 import { formatCount } from '@/lib/stamp-text';
-import type { Condition, Estimate, Valuation } from '@/services/api/generated';
+import type {
+  Condition,
+  Estimate,
+  Item,
+  RefreshOutcome,
+  Valuation,
+} from '@/services/api/generated';
 
 const MIN_RELIABLE_LISTING_COUNT = 5;
 const MAX_RELIABLE_SPREAD_RATIO = 10;
@@ -56,4 +62,22 @@ export function getEstimateWarnings(estimate: Estimate): string[] {
   return [getReliabilityWarning(estimate), getFallbackWarning(estimate)].filter(
     (warning) => warning !== null,
   );
+}
+
+interface RefreshState {
+  isRefreshing: boolean;
+  outcome: RefreshOutcome | null;
+  isOnline: boolean;
+}
+
+/** The state of a saved item's value card. An estimate stays on screen during a refresh. */
+export function getItemEstimateState(
+  { estimate }: Item,
+  { isRefreshing, outcome, isOnline }: RefreshState,
+): EstimateState {
+  if (estimate) return { status: 'priced', estimate };
+  if (isRefreshing) return { status: 'loading' };
+  if (!isOnline) return { status: 'offline' };
+  if (outcome === 'too_few_listings') return { status: 'too_few_listings' };
+  return { status: outcome === 'market_unavailable' ? 'unavailable' : 'unpriced' };
 }

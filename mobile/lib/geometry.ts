@@ -14,6 +14,7 @@ export type Rectangle = Point & Size;
 export type Rotation = 0 | 90 | 180 | 270;
 
 export function clamp(value: number, minimum: number, maximum: number): number {
+  'worklet';
   return Math.min(Math.max(value, minimum), maximum);
 }
 

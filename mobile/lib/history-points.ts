@@ -33,7 +33,7 @@ export function buildTotalPoints(
 }
 
 /** In minor units. */
-export interface ChangeSplit {
+interface ChangeSplit {
   priceChanges: number;
   remainder: number;
 }

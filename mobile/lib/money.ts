@@ -32,7 +32,7 @@ function getSignPrefix(value: number): string {
 }
 
 /** The number of fraction digits that the server rounds `currency` to. */
-export function getFractionDigits(currency: string): number {
+function getFractionDigits(currency: string): number {
   return ZERO_DECIMAL_CURRENCIES.has(currency) ? 0 : 2;
 }
 
@@ -46,7 +46,7 @@ export function parseMinorUnits(amount: string, currency: string): number {
   return scaled < 0 ? -Math.round(-scaled) : Math.round(scaled);
 }
 
-export function convertToMajorUnits(minorUnits: number, currency: string): number {
+function convertToMajorUnits(minorUnits: number, currency: string): number {
   return minorUnits / 10 ** getFractionDigits(currency);
 }
 

@@ -1,4 +1,4 @@
-import type { CollectionRefreshResult } from '@/services/api/generated';
+import type { CollectionRefreshResult, RefreshOutcome } from '@/services/api/generated';
 
 /** `20 updated, 35 to go`, followed by the reason for any item that was not updated. */
 export function describeRefreshResult(result: CollectionRefreshResult): string {
@@ -21,4 +21,27 @@ export function describeRefreshResult(result: CollectionRefreshResult): string {
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+interface OutcomeDescription {
+  message: string;
+  tone: 'info' | 'success' | 'warning';
+}
+
+/** `isPriced` is the item's state after the refresh. */
+export function describeItemRefresh(
+  outcome: RefreshOutcome,
+  isPriced: boolean,
+): OutcomeDescription {
+  const consequence = isPriced ? 'The previous value stays.' : 'This stamp has no price for now.';
+  switch (outcome) {
+    case 'updated':
+      return { message: 'Value updated', tone: 'success' };
+    case 'too_few_listings':
+      return { message: `Too few comparable listings on eBay. ${consequence}`, tone: 'warning' };
+    case 'market_unavailable':
+      return { message: `Couldn’t get prices from eBay. ${consequence}`, tone: 'warning' };
+    case 'skipped':
+      return { message: 'This value is already being refreshed.', tone: 'info' };
+  }
 }

@@ -5,7 +5,7 @@ import { createTextSchema } from '@/lib/text-schema';
 /** In the order of the condition selector. */
 export const CONDITIONS = ['unknown', 'mint', 'used', 'damaged'] as const;
 
-export const MIN_YEAR = 1840;
+const MIN_YEAR = 1840;
 export const MIN_QUANTITY = 1;
 export const MAX_QUANTITY = 999;
 
@@ -68,8 +68,6 @@ export const editableItemSchema = itemFieldsSchema.extend(stampFieldsSchema.shap
 export type StampFormValues = z.input<typeof stampFieldsSchema>;
 export type StampFieldValues = z.output<typeof stampFieldsSchema>;
 export type ItemFieldValues = z.output<typeof itemFieldsSchema>;
-export type EditableItemFormValues = z.input<typeof editableItemSchema>;
-export type EditableItemValues = z.output<typeof editableItemSchema>;
 
 /** The default form values for a candidate or an item. */
 export function buildStampFormValues(stamp: StampFieldValues): StampFormValues {

@@ -1,6 +1,17 @@
 import { MAX_LENGTHS } from '@/lib/stamp-schema';
 import type { Condition, StampDetails } from '@/services/api/generated';
 
+export type StampField = keyof StampDetails;
+
+export const STAMP_FIELD_LABELS: [StampField, string][] = [
+  ['country', 'Country'],
+  ['year', 'Year'],
+  ['denomination', 'Denomination'],
+  ['colour', 'Colour'],
+  ['issue_name', 'Issue name'],
+  ['catalogue_hint', 'Catalogue hint'],
+];
+
 export const CONDITION_LABELS: Record<Condition, string> = {
   unknown: 'Not sure',
   mint: 'Mint',

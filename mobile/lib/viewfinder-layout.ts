@@ -3,7 +3,7 @@ import { centerRectangle, type Rectangle, type Size } from '@/lib/geometry';
 const GUIDE_WIDTH_RATIO = 0.77;
 const GUIDE_HEIGHT_RATIO = 0.8;
 
-export interface ViewfinderLayout {
+interface ViewfinderLayout {
   guide: Rectangle;
   /** Bounds of the camera view. They extend past the frame, which clips them. */
   preview: Rectangle;

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { formatDate } from '@/lib/dates';
 import { CollectionScreen } from '@/screens/collection-screen';
 import { apiMock, buildErrorBody } from '@/test/api-mock';
 import { buildItem, buildSummary } from '@/test/builders/item';
 import { pressButton } from '@/test/press-button';
 import { getCurrentUrl } from '@/test/render';
 import { renderWithCollection } from '@/test/render-collection';
+import { selectOption } from '@/test/select-option';
 
 const jenny = buildItem({
   title: 'Curtiss Jenny',
@@ -135,7 +135,7 @@ describe('controls', () => {
     await renderCollection();
 
     await pressButton('Sort by: Value');
-    await fireEvent.press(screen.getByRole('radio', { name }));
+    await selectOption(name);
 
     expect(getTitles()).toEqual(expectedItems.map((item) => item.title));
   });
@@ -190,11 +190,12 @@ describe('state', () => {
   });
 
   it('offers to repeat a first download that failed', async () => {
-    apiMock.onGet('/items').replyOnce(500, buildErrorBody('internal_error'));
-    await renderCollection({ isCached: false });
+    apiMock.onGet('/items').reply(500, buildErrorBody('internal_error'));
+    const { server } = await renderCollection({ isCached: false });
     await screen.findByText('Couldn’t load your stamps');
+    apiMock.onGet('/items').reply(200, server.listItems());
 
-    await pressButton('Try again');
+    await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
     expect(await screen.findByText(jenny.title)).toBeOnTheScreen();
   });
@@ -206,9 +207,9 @@ describe('state', () => {
   });
 
   it('is the cached list under a dated banner when offline', async () => {
-    await renderCollection({ isOnline: false });
+    await renderCollection({ isOnline: false, syncedAt: new Date(2026, 2, 4, 12).getTime() });
 
-    expect(screen.getByText(`Offline – values as of ${formatDate(Date.now())}`)).toBeOnTheScreen();
+    expect(screen.getByText('Offline – values as of Mar 4, 2026')).toBeOnTheScreen();
     expect(getTitles()).toHaveLength(3);
   });
 

@@ -5,6 +5,7 @@ import { buildItem } from '@/test/builders/item';
 import { pressButton } from '@/test/press-button';
 import { getCurrentUrl, returnToForeground, setIsOnline } from '@/test/render';
 import { renderWithCollection } from '@/test/render-collection';
+import { selectOption } from '@/test/select-option';
 
 import { EditStampScreen } from './edit-stamp-screen';
 
@@ -52,7 +53,7 @@ it.each([
 
 it('sends a changed condition', async () => {
   await renderEditScreen();
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Mint' }));
+  await selectOption('Mint');
 
   await pressButton('Save changes');
 
@@ -70,7 +71,7 @@ it('previews the value of the new quantity', async () => {
 it('previews no value for another condition', async () => {
   await renderEditScreen();
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Mint' }));
+  await selectOption('Mint');
 
   expect(screen.queryByTestId('value-preview')).not.toBeOnTheScreen();
 });

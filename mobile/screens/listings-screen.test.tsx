@@ -7,6 +7,7 @@ import { apiMock, buildErrorBody } from '@/test/api-mock';
 import { buildListing, buildSimilarListings } from '@/test/builders/valuation';
 import { pressButton } from '@/test/press-button';
 import { renderWithProviders } from '@/test/render';
+import { selectOption } from '@/test/select-option';
 
 jest.mock('expo-web-browser');
 
@@ -66,7 +67,7 @@ it.each([
 ])('filters by "%s"', async (name, expectedTitle) => {
   await renderListings();
 
-  await fireEvent.press(await screen.findByRole('radio', { name }));
+  await selectOption(name);
 
   expect(await findTitles()).toEqual([expectedTitle]);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { PaywallScreen } from '@/screens/paywall-screen';
 import { BillingError, unavailableBilling } from '@/services/billing';
@@ -7,6 +7,7 @@ import { buildSubscription } from '@/test/builders/account';
 import { createFakeServices, PLAN_OFFERS } from '@/test/fake-services';
 import { pressButton } from '@/test/press-button';
 import { getCurrentSession, getCurrentUrl, renderWithProviders } from '@/test/render';
+import { selectOption } from '@/test/select-option';
 
 function renderPaywall(billingOverrides = {}, options = {}) {
   const billing = { ...createFakeServices().billing, ...billingOverrides };
@@ -20,7 +21,7 @@ function renderPaywall(billingOverrides = {}, options = {}) {
 }
 
 async function subscribeToPlan(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
+  await selectOption(name);
   await pressButton('Subscribe');
 }
 
@@ -40,7 +41,7 @@ describe('plans', () => {
   it('states the renewal terms of the selected plan', async () => {
     await renderPaywall();
 
-    await fireEvent.press(await screen.findByRole('radio', { name: /Weekly/ }));
+    await selectOption(/Weekly/);
 
     expect(screen.getByText(/Renews at \$2.99 a week until you cancel/)).toBeOnTheScreen();
   });

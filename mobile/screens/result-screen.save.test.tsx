@@ -6,7 +6,8 @@ import { buildCandidate } from '@/test/builders/scan';
 import { buildEstimate, buildValuation } from '@/test/builders/valuation';
 import { pressButton } from '@/test/press-button';
 import { getCurrentUrl } from '@/test/render';
-import { renderResult, selectCondition, VALUATION_URL } from '@/test/render-result';
+import { renderResult, VALUATION_URL } from '@/test/render-result';
+import { selectOption } from '@/test/select-option';
 
 jest.mock('expo-haptics');
 
@@ -70,7 +71,7 @@ it('saves the estimate of the condition selected in the form', async () => {
   const estimates = [buildEstimate(), buildEstimate({ id: 'estimate-mint', condition: 'mint' })];
   await openSaveForm({ valuations: [buildValuation({ estimates })] });
 
-  await selectCondition('Mint');
+  await selectOption('Mint');
 
   expect(await saveAndGetRequestBody()).toMatchObject({
     condition: 'mint',
@@ -195,7 +196,7 @@ it('asks before closing the form discards the notes', async () => {
 
 it('keeps the condition selected in the form after it closes', async () => {
   await openSaveForm();
-  await selectCondition('Damaged');
+  await selectOption('Damaged');
 
   await pressButton('Close');
 

@@ -5,7 +5,8 @@ import { buildSubscription } from '@/test/builders/account';
 import { buildEstimate, buildValuation } from '@/test/builders/valuation';
 import { pressButton } from '@/test/press-button';
 import { getCurrentUrl, setIsOnline } from '@/test/render';
-import { renderResult, selectCondition, VALUATION_URL } from '@/test/render-result';
+import { renderResult, VALUATION_URL } from '@/test/render-result';
+import { selectOption } from '@/test/select-option';
 
 const mintEstimate = buildEstimate({ condition: 'mint', median: '89.00' });
 
@@ -32,7 +33,7 @@ it('prices another condition without a request', async () => {
   });
   await screen.findByText('$4.00');
 
-  await selectCondition('Mint');
+  await selectOption('Mint');
 
   expect(screen.getByTestId('median-price')).toHaveTextContent('$89.00');
   expect(getRequestBodies('post', VALUATION_URL)).toEqual([{ condition: 'used' }]);

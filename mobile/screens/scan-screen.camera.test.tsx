@@ -2,14 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { ScanScreen } from '@/screens/scan-screen';
 import { cameraDevice } from '@/test/fake-camera';
 import { onImageSaved, UNREADABLE_URI } from '@/test/fake-image-manipulator';
 import { pressButton } from '@/test/press-button';
-import { getCurrentUrl, returnToForeground } from '@/test/render';
+import { getCurrentUrl, returnToForeground, setAppState } from '@/test/render';
 import { renderWithScans, setLayout } from '@/test/render-scans';
 import { PHOTO_URI } from '@/test/start-scan-queue';
 
@@ -88,9 +87,8 @@ describe('camera', () => {
 
   it('stops in the background', async () => {
     await renderScanScreen();
-    const { calls } = jest.mocked(AppState.addEventListener).mock;
 
-    await act(() => calls.forEach(([, listener]) => listener('background')));
+    await setAppState('background');
 
     expect(screen.queryByTestId('camera')).toBeNull();
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
 
@@ -8,6 +8,7 @@ import { buildItem } from '@/test/builders/item';
 import { pressButton } from '@/test/press-button';
 import { getCurrentSession, getCurrentUrl } from '@/test/render';
 import { renderWithScans, type ScanRenderOptions } from '@/test/render-scans';
+import { selectOption } from '@/test/select-option';
 
 const item = buildItem();
 
@@ -55,7 +56,7 @@ describe('subscription', () => {
 it('applies a theme at once, also offline', async () => {
   const { services } = await renderSettings({ isOnline: false });
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await selectOption('Dark');
 
   expect(services.system.setColorScheme).toHaveBeenLastCalledWith('dark');
 });

@@ -22,7 +22,7 @@ import { useToast } from '@/contexts/toast-context';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useItemRefreshToast } from '@/hooks/use-item-refresh-toast';
 import { useRefreshItem } from '@/hooks/use-refresh-item';
-import { getItemEstimateState } from '@/lib/item-refresh';
+import { getItemEstimateState } from '@/lib/estimate';
 import type { Item } from '@/services/api/generated';
 
 export function StampDetailScreen(): ReactElement {

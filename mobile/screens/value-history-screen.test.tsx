@@ -6,6 +6,7 @@ import { apiMock, buildErrorBody } from '@/test/api-mock';
 import { buildCollectionHistory, buildRangeChange, buildSnapshot } from '@/test/builders/history';
 import { buildItem } from '@/test/builders/item';
 import { renderWithCollection } from '@/test/render-collection';
+import { selectOption } from '@/test/select-option';
 
 import { ValueHistoryScreen } from './value-history-screen';
 
@@ -49,7 +50,7 @@ it('plots the selected range', async () => {
     ]);
   await renderHistoryScreen();
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'All time' }));
+  await selectOption('All time');
 
   expect(await screen.findByRole('adjustable')).toHaveAccessibleName(/From \$1\.00 on/);
 });

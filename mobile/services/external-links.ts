@@ -1,6 +1,6 @@
 import { openBrowserAsync } from 'expo-web-browser';
 
-export function isHttpsUrl(url: string): boolean {
+function isHttpsUrl(url: string): boolean {
   return /^https:\/\/[^\s/]/i.test(url);
 }
 

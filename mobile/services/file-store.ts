@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 
-export interface DownloadOptions {
+interface DownloadOptions {
   /** The session token, sent as a bearer header. */
   token: string;
   signal?: AbortSignal;

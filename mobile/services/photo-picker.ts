@@ -1,6 +1,6 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-export const MAX_IMPORT_COUNT = 20;
+const MAX_IMPORT_COUNT = 20;
 
 /**
  * Opens the system's photo picker, which needs no permission, and returns the selected URIs. At

@@ -13,7 +13,7 @@ const JPEG_QUALITY = 0.85;
 /** Receives the size of the decoded photo, with its EXIF orientation applied. */
 export type CropSelector = (originalSize: Size) => Crop;
 
-export interface CroppedPhoto {
+interface CroppedPhoto {
   /** A JPEG in the cache directory, which the system may clear at any time. */
   uri: string;
   originalSize: Size;

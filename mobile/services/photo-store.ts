@@ -4,7 +4,7 @@ import { RetryTimer } from '@/services/retry-timer';
 
 const MAX_CONCURRENT_DOWNLOADS = 3;
 
-export interface Photo {
+interface Photo {
   imageKey: string;
   size: ImageSize;
 }

@@ -9,7 +9,7 @@ export interface SecureStore {
   deleteItemAsync(key: string): Promise<void>;
 }
 
-export interface Sharing {
+interface Sharing {
   /** Opens the share sheet for the file at `path` in the `FileStore`. */
   shareFile(path: string, options: { mimeType: string; UTI: string }): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
 import { httpClient } from '@/services/api/http-client';
@@ -8,6 +9,10 @@ export const apiMock = new MockAdapter(httpClient);
 /** The body of an error response: `apiMock.onGet('/items').reply(500, buildErrorBody(code))`. */
 export function buildErrorBody(code: string) {
   return { code, message: `test error: ${code}` };
+}
+
+export function createNetworkError() {
+  return new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
 
 /** The parsed JSON bodies of the requests that were sent with `method` to `url`, oldest first. */

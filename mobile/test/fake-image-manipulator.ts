@@ -1,4 +1,4 @@
-export const ORIGINAL_SIZE = { width: 3000, height: 4000 };
+const ORIGINAL_SIZE = { width: 3000, height: 4000 };
 export const UNREADABLE_URI = 'file:///cache/unreadable.jpg';
 
 export const SaveFormat = { JPEG: 'jpeg' };

@@ -1,15 +1,9 @@
-import { AxiosError } from 'axios';
-
 import type { ErrorCode, Scan, ScanErrorCode } from '@/services/api/generated';
-import { apiMock, buildErrorBody } from '@/test/api-mock';
+import { apiMock, buildErrorBody, createNetworkError } from '@/test/api-mock';
 import { buildScan } from '@/test/builders/scan';
 import { getIsConnected } from '@/test/fake-net-info';
 
 const SCAN_PATH = /^\/scans\/[^/]+$/;
-
-function createNetworkError() {
-  return new AxiosError('Network Error', AxiosError.ERR_NETWORK);
-}
 
 /** Answers the scan routes from memory, with the server's rules for a repeated id. */
 export class FakeScanServer {
@@ -19,26 +13,30 @@ export class FakeScanServer {
   errorCode: ScanErrorCode | null = null;
   /** Applies to the next upload only. */
   uploadFault: 'request_lost' | 'response_lost' | [status: number, code: ErrorCode] | null = null;
-  private identifierGate = Promise.resolve();
+  private identifierBarrier = Promise.resolve();
 
   constructor(scans: Scan[] = []) {
     scans.forEach((scan) => this.scans.set(scan.id, scan));
-    const handle = (getResponse) => async (request) => {
+    const createHandler = (getResponse) => async (request) => {
       if (!getIsConnected()) throw createNetworkError();
-      const abort = new Promise((_, reject) => request.signal.addEventListener('abort', reject));
-      return Promise.race([getResponse(request.url.split('/')[2], request), abort]);
+      const cancellation = new Promise((_, reject) =>
+        request.signal.addEventListener('abort', reject),
+      );
+      return Promise.race([getResponse(request.url.split('/')[2], request), cancellation]);
     };
-    apiMock.onGet('/scans').reply(handle(() => [200, [...this.scans.values()]]));
-    apiMock.onPost('/scans').reply(handle((_, request) => this.handleUpload(request)));
-    apiMock.onPost(/\/retry$/).reply(handle(async (id) => [200, await this.identifyScan(id)]));
+    apiMock.onGet('/scans').reply(createHandler(() => [200, [...this.scans.values()]]));
+    apiMock.onPost('/scans').reply(createHandler((_, request) => this.handleUpload(request)));
+    apiMock
+      .onPost(/\/retry$/)
+      .reply(createHandler(async (id) => [200, await this.identifyScan(id)]));
     apiMock
       .onGet(SCAN_PATH)
       .reply(
-        handle((id) =>
+        createHandler((id) =>
           this.scans.has(id) ? [200, this.scans.get(id)] : [404, buildErrorBody('not_found')],
         ),
       );
-    apiMock.onDelete(SCAN_PATH).reply(handle((id) => [this.scans.delete(id) ? 204 : 404]));
+    apiMock.onDelete(SCAN_PATH).reply(createHandler((id) => [this.scans.delete(id) ? 204 : 404]));
   }
 
   get uploads() {
@@ -48,13 +46,13 @@ export class FakeScanServer {
   /** Keeps scans `identifying` until the returned function is called. */
   pauseIdentifier() {
     let resumeIdentifier: () => void;
-    this.identifierGate = new Promise((resolve) => (resumeIdentifier = resolve));
+    this.identifierBarrier = new Promise((resolve) => (resumeIdentifier = resolve));
     return () => resumeIdentifier();
   }
 
   /** Ends the identifications in progress as a crash does. Their requests never get a response. */
   restart() {
-    this.identifierGate = Promise.resolve();
+    this.identifierBarrier = Promise.resolve();
     for (const scan of this.scans.values()) {
       if (scan.status === 'identifying') {
         this.scans.set(scan.id, { ...scan, status: 'failed', error_code: 'interrupted' });
@@ -78,7 +76,7 @@ export class FakeScanServer {
     this.identificationCount += 1;
     const scan = buildScan({ id, status: 'identifying', identification: null });
     this.scans.set(id, scan);
-    await this.identifierGate;
+    await this.identifierBarrier;
     const { errorCode } = this;
     this.scans.set(
       id,

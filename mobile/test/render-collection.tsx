@@ -1,11 +1,10 @@
-import { AxiosError } from 'axios';
 import { Fragment, type ReactElement } from 'react';
 
 import { CollectionProvider } from '@/contexts/collection-context';
 import type { Item } from '@/services/api/generated';
 import { ItemCache } from '@/services/collection/item-cache';
 import { UserStorage } from '@/services/user-storage';
-import { apiMock } from '@/test/api-mock';
+import { apiMock, createNetworkError } from '@/test/api-mock';
 import { buildAccount } from '@/test/builders/account';
 import { FakeItemServer } from '@/test/fake-item-server';
 import { getIsConnected } from '@/test/fake-net-info';
@@ -16,12 +15,14 @@ export interface CollectionRenderOptions extends RenderOptions {
   items?: Item[];
   /** Pass false for a device that has never synced. */
   isCached?: boolean;
+  /** The time of the cached sync, in epoch milliseconds. */
+  syncedAt?: number;
 }
 
 function replyIfConnected(getBody) {
   return async (request) => {
     if (!getIsConnected()) {
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+      throw createNetworkError();
     }
     return [200, getBody(request)];
   };
@@ -42,12 +43,18 @@ export async function renderWithCollection(
   element: ReactElement,
   options: CollectionRenderOptions = {},
 ) {
-  const { items = [], isCached = true, wrapper: Wrapper = Fragment, ...renderOptions } = options;
+  const {
+    items = [],
+    isCached = true,
+    syncedAt = Date.now(),
+    wrapper: Wrapper = Fragment,
+    ...renderOptions
+  } = options;
   const server = new FakeItemServer(items, options.account?.currency);
   mockItemRoutes(server);
   if (isCached) {
     const cache = new ItemCache(new UserStorage(buildAccount(options.account).id), server.currency);
-    cache.applyPage(server.listItems(), Date.now());
+    cache.applyPage(server.listItems(), syncedAt);
     await cache.flush();
   }
 

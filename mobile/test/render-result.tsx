@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { ScanQueueProvider } from '@/contexts/scan-queue-context';
 import { ResultScreen } from '@/screens/result-screen';
 import type { Candidate, Scan, Valuation } from '@/services/api/generated';
@@ -51,8 +49,4 @@ export function renderResult({
     wrapper: ScanQueueProvider,
     ...options,
   });
-}
-
-export async function selectCondition(name: string) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }

@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { ExpoRoot, router, Stack, useUnstableGlobalHref } from 'expo-router';
 import { Fragment, type ComponentType, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { AppProviders } from '@/components/app/app-providers';
 import { ConsentSheet } from '@/components/app/consent-sheet';
@@ -125,7 +125,11 @@ export function setIsOnline(isOnline: boolean) {
 }
 
 /** Notifies the `AppState` listeners that were added during this test. */
-export function returnToForeground() {
+export function setAppState(state: AppStateStatus) {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
-  return act(() => calls.forEach(([, listener]) => listener('active')));
+  return act(() => calls.forEach(([, listener]) => listener(state)));
+}
+
+export function returnToForeground() {
+  return setAppState('active');
 }

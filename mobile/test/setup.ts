@@ -7,8 +7,6 @@ import { setIsConnected } from '@/test/fake-net-info';
 import '@/test/fake-web-socket';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-// expo-router's testing library replaces Reanimated with this module; sheets need the real one.
-jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

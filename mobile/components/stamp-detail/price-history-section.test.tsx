@@ -4,6 +4,7 @@ import type { PricePoint } from '@/services/api/generated';
 import { apiMock, buildErrorBody } from '@/test/api-mock';
 import { buildItemHistory, buildPricePoint } from '@/test/builders/history';
 import { renderWithCollection } from '@/test/render-collection';
+import { selectOption } from '@/test/select-option';
 
 import { PriceHistorySection } from './price-history-section';
 
@@ -22,10 +23,6 @@ function mockHistory(points: PricePoint[]) {
   apiMock.onGet(HISTORY_URL).reply(200, buildItemHistory(points));
 }
 
-async function selectRange(name: string) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
 it.each([
   { range: '30 days', expectedSummary: /^Price history\. \$5\.00 on/ },
   { range: '1 year', expectedSummary: /^Price history\. From \$4\.00 on/ },
@@ -34,7 +31,7 @@ it.each([
   mockHistory(pricePoints);
   await renderSection();
 
-  await selectRange(range);
+  await selectOption(range);
 
   expect(await screen.findByRole('adjustable')).toHaveAccessibleName(expectedSummary);
 });
@@ -43,7 +40,7 @@ it('shows the change over the range with its sign', async () => {
   mockHistory(pricePoints);
   await renderSection();
 
-  await selectRange('30 days');
+  await selectOption('30 days');
 
   expect(await screen.findByText('+$1.00 (25.0%)')).toBeOnTheScreen();
 });
@@ -52,7 +49,7 @@ it('explains a range without prices', async () => {
   mockHistory([buildPricePoint(100, '4.00')]);
   await renderSection();
 
-  await selectRange('30 days');
+  await selectOption('30 days');
 
   expect(await screen.findByText(/^No prices in the last 30 days/)).toBeOnTheScreen();
 });

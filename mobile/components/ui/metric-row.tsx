@@ -10,7 +10,7 @@ import { Text } from './text';
 /** A digit of the serif font is about 0.55 em wide; the rest keeps values off the separators. */
 const VALUE_CHARACTER_WIDTH = typography.rowTitle.fontSize * 0.6;
 
-export interface Metric {
+interface Metric {
   label: string;
   /** Text, or an element such as a sparkline or a skeleton. */
   value: string | ReactElement;

@@ -22,7 +22,7 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   small: 'textSecondary',
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

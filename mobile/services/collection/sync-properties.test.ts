@@ -91,7 +91,7 @@ function parseDisplayedAmount(text) {
   return BigInt(text.replace(/\D/g, ''));
 }
 
-const holdingsArbitrary = fc.array(
+const itemInputsArbitrary = fc.array(
   fc.record({
     medianMinorUnits: fc.option(fc.integer({ min: 1, max: 100_000_000 })),
     quantity: fc.integer({ min: 1, max: 999 }),
@@ -100,8 +100,8 @@ const holdingsArbitrary = fc.array(
   { maxLength: 25, size: 'max' },
 );
 
-function buildServer(holdings, currency) {
-  const items = holdings.map(({ medianMinorUnits, quantity }) =>
+function buildServer(itemInputs, currency) {
+  const items = itemInputs.map(({ medianMinorUnits, quantity }) =>
     buildItem({
       median: medianMinorUnits && formatDecimal(medianMinorUnits, currency),
       quantity,
@@ -112,11 +112,11 @@ function buildServer(holdings, currency) {
 }
 
 it.each(['USD', 'JPY'])('totals the displayed item values exactly in %s', async (currency) => {
-  const property = fc.asyncProperty(holdingsArbitrary, async (holdings) => {
-    const device = await TestDevice.startSynced(buildServer(holdings, currency));
+  const property = fc.asyncProperty(itemInputsArbitrary, async (itemInputs) => {
+    const device = await TestDevice.startSynced(buildServer(itemInputs, currency));
     device
       .getState()
-      .items.forEach(({ id }, index) => device.store.editItem(id, holdings[index].changes));
+      .items.forEach(({ id }, index) => device.store.editItem(id, itemInputs[index].changes));
 
     const { items } = device.getState();
     const expectedTotal = items
