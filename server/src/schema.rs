@@ -261,7 +261,6 @@ diesel::joinable!(sessions -> users (user_id));
 diesel::joinable!(similar_listings -> valuations (scan_id));
 diesel::joinable!(subscriptions -> users (user_id));
 diesel::joinable!(valuations -> scans (scan_id));
-diesel::joinable!(value_estimates -> collection_items (item_id));
 diesel::joinable!(value_estimates -> scans (scan_id));
 
 diesel::allow_tables_to_appear_in_same_query!(

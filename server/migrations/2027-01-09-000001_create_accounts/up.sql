@@ -10,7 +10,8 @@ CREATE TABLE users (
     ai_consent_at TIMESTAMPTZ,
     sync_version BIGINT NOT NULL DEFAULT 0,
     created_at TIMESTAMPTZ NOT NULL DEFAULT now(),
-    deleted_at TIMESTAMPTZ
+    deleted_at TIMESTAMPTZ,
+    CHECK (deleted_at IS NULL OR (email IS NULL AND apple_subject IS NULL))
 );
 
 CREATE INDEX users_deleted_at_index ON users (deleted_at) WHERE deleted_at IS NOT NULL;

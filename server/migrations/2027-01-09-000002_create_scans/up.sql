@@ -9,7 +9,8 @@ CREATE TABLE scans (
     CHECK ((status = 'failed') = (error_code IS NOT NULL))
 );
 
-CREATE INDEX scans_user_id_created_at_index ON scans (user_id, created_at);
+-- Reaches the few unsaved scans of a user without reading the saved ones.
+CREATE INDEX scans_user_id_status_index ON scans (user_id, status);
 
 CREATE TABLE identifications (
     scan_id UUID PRIMARY KEY REFERENCES scans ON DELETE CASCADE,

@@ -15,7 +15,7 @@ CREATE TABLE collection_items (
     notes TEXT NOT NULL CHECK (char_length(notes) <= 2000),
     image_key UUID NOT NULL,
     -- The next four columns copy the latest estimate, so that totals never read value_estimates.
-    estimate_id UUID,
+    estimate_id UUID UNIQUE,
     unit_value NUMERIC CHECK (unit_value >= 0),
     currency TEXT NOT NULL,
     rate_date DATE,

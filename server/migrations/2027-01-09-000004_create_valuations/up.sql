@@ -22,7 +22,7 @@ CREATE TABLE valuations (
     suggested_catalogue_hint TEXT,
     rate_date DATE,
     fetched_at TIMESTAMPTZ NOT NULL,
-    -- Equals created_at of the estimates made from this search.
+    -- Until the scan is saved, equals created_at of the estimates made from this search.
     priced_at TIMESTAMPTZ NOT NULL
 );
 
@@ -36,7 +36,10 @@ CREATE TABLE similar_listings (
     item_url TEXT NOT NULL,
     seller_key TEXT,
     condition TEXT NOT NULL CHECK (condition IN ('mint', 'used', 'damaged', 'unknown')),
-    exclusion_reason TEXT,
+    exclusion_reason TEXT CHECK (exclusion_reason IN (
+        'multiple_stamps', 'postal_cover', 'not_genuine', 'different_stamp',
+        'unconvertible_currency', 'different_condition', 'seller_limit', 'outlier'
+    )),
     PRIMARY KEY (scan_id, external_id)
 );
 
@@ -48,7 +51,7 @@ CREATE TABLE value_estimates (
     low NUMERIC NOT NULL CHECK (low >= 0),
     median NUMERIC NOT NULL,
     high NUMERIC NOT NULL,
-    average NUMERIC NOT NULL,
+    average NUMERIC NOT NULL CHECK (average >= 0),
     listing_count INTEGER NOT NULL CHECK (listing_count >= 3),
     currency TEXT NOT NULL,
     -- Null if no rates were stored when the estimate was made.
@@ -57,8 +60,13 @@ CREATE TABLE value_estimates (
     price_change NUMERIC,
     fetched_at TIMESTAMPTZ NOT NULL,
     created_at TIMESTAMPTZ NOT NULL DEFAULT now(),
-    CHECK (low <= median AND median <= high)
+    CHECK (low <= median AND median <= high),
+    CHECK (price_change IS NULL OR item_id IS NOT NULL)
 );
 
 CREATE INDEX value_estimates_scan_id_index ON value_estimates (scan_id);
 CREATE INDEX value_estimates_item_id_created_at_index ON value_estimates (item_id, created_at);
+
+-- Deferred, because an item and its latest estimate reference each other.
+ALTER TABLE collection_items ADD CONSTRAINT collection_items_estimate_id_fkey
+    FOREIGN KEY (estimate_id) REFERENCES value_estimates DEFERRABLE INITIALLY DEFERRED;

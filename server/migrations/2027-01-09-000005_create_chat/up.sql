@@ -31,3 +31,5 @@ CREATE TABLE chat_reports (
     reason TEXT NOT NULL CHECK (reason IN ('inaccurate', 'offensive', 'other')),
     created_at TIMESTAMPTZ NOT NULL DEFAULT now()
 );
+
+CREATE INDEX chat_reports_user_id_index ON chat_reports (user_id);

@@ -111,9 +111,11 @@ pub async fn load_unsaved_scans(
     connection: &mut Connection,
     user_id: Uuid,
 ) -> Result<Vec<Scan>, ApiError> {
+    use ScanStatus::{Failed, Identified, Identifying};
+    // Unlike `status <> 'saved'`, a list of values can use the index.
     let rows = ScanRow::query()
         .filter(scans::user_id.eq(user_id))
-        .filter(scans::status.ne(ScanStatus::Saved))
+        .filter(scans::status.eq_any([Identifying, Identified, Failed]))
         .order((scans::created_at.desc(), scans::id))
         .load(connection)
         .await?;
