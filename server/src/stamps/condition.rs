@@ -2,7 +2,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 #[derive(
-    Clone, Copy, Debug, Deserialize, Eq, Hash, PartialEq, Serialize, ToSchema, diesel::types::Enum,
+    Clone, Copy, Debug, Deserialize, Eq, PartialEq, Serialize, ToSchema, diesel::types::Enum,
 )]
 #[diesel(sql_type = diesel::sql_types::Text, rename_all = "snake_case")]
 #[serde(rename_all = "snake_case")]

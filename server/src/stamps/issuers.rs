@@ -84,7 +84,10 @@ pub fn normalize_country(country: &str) -> String {
     ISSUER_SPELLINGS
         .iter()
         .find(|(name, spellings)| has_same_key(name) || spellings.iter().any(has_same_key))
-        .map_or_else(|| capitalize_name(country), |(name, _)| (*name).to_owned())
+        .map_or_else(
+            || normalize_unlisted_name(country),
+            |(name, _)| (*name).to_owned(),
+        )
 }
 
 /// Ignores case, accents, punctuation, spaces and a leading "the".
@@ -97,22 +100,25 @@ fn build_comparison_key(name: &str) -> String {
         .collect()
 }
 
-/// Converts "hong kong", "Hong kong" and "HONG KONG" to "Hong Kong".
-fn capitalize_name(name: &str) -> String {
+/// Converts "hong kong" and "HONG KONG" to "Hong Kong", and "The Gambia" to "Gambia".
+fn normalize_unlisted_name(name: &str) -> String {
     let is_uppercase = !name.chars().any(char::is_lowercase);
     let name = if is_uppercase {
         name.to_lowercase()
     } else {
         name.to_owned()
     };
-    let words = name.split_whitespace().map(|word| {
-        if LOWERCASE_WORDS.contains(&word.to_lowercase().as_str()) {
-            word.to_lowercase()
-        } else {
-            word.split_inclusive('-').map(capitalize_word).collect()
-        }
-    });
-    words.collect::<Vec<String>>().join(" ")
+    let words: Vec<String> = name.split_whitespace().map(normalize_word).collect();
+    words.join(" ").trim_start_matches("the ").to_owned()
+}
+
+fn normalize_word(word: &str) -> String {
+    match word.to_lowercase().as_str() {
+        "&" => "and".to_owned(),
+        "saint" | "st" => "St.".to_owned(),
+        lowercase_word if LOWERCASE_WORDS.contains(&lowercase_word) => lowercase_word.to_owned(),
+        _ => word.split_inclusive('-').map(capitalize_word).collect(),
+    }
 }
 
 fn capitalize_word(word: &str) -> String {
@@ -166,6 +172,18 @@ mod tests {
     fn capitalizes_unlisted_issuer() {
         for spelling in ["isle of man", "Isle of man", "Isle Of Man", "ISLE OF MAN"] {
             assert_eq!(normalize_country(spelling), "Isle of Man");
+        }
+    }
+
+    #[test]
+    fn merges_spellings_of_an_unlisted_issuer() {
+        for (spelling, expected) in [
+            ("The Gambia", "Gambia"),
+            ("Trinidad & Tobago", "Trinidad and Tobago"),
+            ("Saint Helena", "St. Helena"),
+            ("ST HELENA", "St. Helena"),
+        ] {
+            assert_eq!(normalize_country(spelling), expected);
         }
     }
 

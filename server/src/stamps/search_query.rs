@@ -50,7 +50,7 @@ static AMOUNT_AND_UNIT: LazyLock<Regex> = LazyLock::new(|| {
     Regex::new(r"^(.*\p{N})\s*([\p{L}¢]+?)s?\.?$").expect("pattern is a valid regular expression")
 });
 
-/// Returns issuer, year and denomination, followed by the most specific other field.
+/// Returns issuer, year and denomination, followed by the most specific other field if it fits.
 pub fn build_search_query(details: &StampDetails) -> String {
     let qualifier = details
         .catalogue_hint
@@ -58,17 +58,17 @@ pub fn build_search_query(details: &StampDetails) -> String {
         .and_then(find_catalogue_number)
         .or_else(|| details.issue_name.as_deref().and_then(shorten_issue_name))
         .or_else(|| details.colour.as_deref().and_then(find_base_colour));
-    let terms = [
-        Some(get_sellers_issuer_name(&details.country).to_owned()),
-        details.year.map(|year| year.to_string()),
-        Some(abbreviate_denomination(&details.denomination)),
-        qualifier,
-    ];
-    let words = terms
-        .iter()
-        .flatten()
-        .flat_map(|term| term.split_whitespace());
-    words.take(MAX_WORD_COUNT).collect::<Vec<_>>().join(" ")
+    let year = details.year.map(|year| year.to_string());
+    let denomination = abbreviate_denomination(&details.denomination);
+    let mut words: Vec<&str> = get_sellers_issuer_name(&details.country)
+        .split_whitespace()
+        .chain(year.as_deref())
+        .chain(denomination.split_whitespace())
+        .collect();
+    let remaining_word_count = MAX_WORD_COUNT.saturating_sub(words.len());
+    let qualifier_words = qualifier.iter().flat_map(|text| text.split_whitespace());
+    words.extend(qualifier_words.take(remaining_word_count));
+    words.join(" ")
 }
 
 fn get_sellers_issuer_name(country: &str) -> &str {
@@ -182,9 +182,17 @@ mod tests {
     }
 
     #[test]
-    fn has_at_most_six_words() {
+    fn omits_the_qualifier_after_six_words() {
         let query = build_query(|details| details.country = "Cape of Good Hope".into());
 
         assert_eq!(query, "Cape of Good Hope 1893 2c");
+    }
+
+    #[test]
+    fn long_issuer_name_does_not_displace_the_denomination() {
+        let query =
+            build_query(|details| details.country = "St. Vincent and the Grenadines".into());
+
+        assert_eq!(query, "St. Vincent and the Grenadines 1893 2c");
     }
 }
