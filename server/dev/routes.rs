@@ -155,7 +155,7 @@ async fn exhaust_chat_limit(
     let mut connection = state.pool.get().await?;
     let subject = session.user.id.to_string();
     while MESSAGES_PER_DAY
-        .try_consume(&mut connection, &subject, Utc::now())
+        .try_consume_use(&mut connection, &subject, Utc::now())
         .await?
     {}
     Ok(HttpResponse::NoContent().finish())

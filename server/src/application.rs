@@ -3,7 +3,9 @@
 use std::net::{SocketAddr, TcpListener};
 
 use actix_web::{
-    App, HttpServer, middleware,
+    App, HttpServer,
+    http::header::CACHE_CONTROL,
+    middleware,
     web::{Data, ServiceConfig},
 };
 use anyhow::Context;
@@ -69,6 +71,8 @@ impl Application {
             App::new()
                 .app_data(state.clone())
                 .wrap(middleware::from_fn(auth::authenticate_request))
+                // A phone's HTTP cache would keep a user's data on disk after sign-out.
+                .wrap(middleware::DefaultHeaders::new().add((CACHE_CONTROL, "no-store")))
                 .wrap(middleware::Compress::default())
                 .wrap(middleware::from_fn(logging::log_request))
                 .configure(configure_routes.clone())

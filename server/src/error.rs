@@ -1,7 +1,10 @@
 //! The one error type of the HTTP API.
 
 use actix_web::{HttpResponse, ResponseError, http::StatusCode};
-use diesel::result::{DatabaseErrorKind, Error as DieselError};
+use diesel::{
+    pg::sql_state,
+    result::{DatabaseErrorKind, Error as DieselError},
+};
 use diesel_async::pooled_connection::deadpool::PoolError;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -151,13 +154,25 @@ impl From<PoolError> for ApiError {
 
 impl From<DieselError> for ApiError {
     fn from(cause: DieselError) -> Self {
-        match cause {
-            DieselError::DatabaseError(
-                DatabaseErrorKind::ClosedConnection | DatabaseErrorKind::UnableToSendCommand,
-                _,
-            )
-            | DieselError::BrokenTransactionManager => Self::database_unavailable(cause),
-            _ => anyhow::Error::from(cause).into(),
+        if is_connection_lost(&cause) {
+            Self::database_unavailable(cause)
+        } else {
+            anyhow::Error::from(cause).into()
         }
+    }
+}
+
+fn is_connection_lost(error: &DieselError) -> bool {
+    use DatabaseErrorKind::{ClosedConnection, UnableToSendCommand};
+    match error {
+        DieselError::DatabaseError(ClosedConnection | UnableToSendCommand, _)
+        | DieselError::BrokenTransactionManager => true,
+        // A PostgreSQL server that stops sends these codes to the statements in flight.
+        DieselError::DatabaseError(_, information) => matches!(
+            information.sqlstate(),
+            Some(sql_state::ADMIN_SHUTDOWN | sql_state::CRASH_SHUTDOWN)
+        ),
+        DieselError::RollbackErrorOnCommit { commit_error, .. } => is_connection_lost(commit_error),
+        _ => false,
     }
 }

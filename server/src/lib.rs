@@ -1,6 +1,6 @@
 //! HTTP API of the Perfora app. `application::Application` is the composition root.
 
-pub mod account;
+mod account;
 pub mod application;
 pub mod auth;
 pub mod chat;
@@ -10,14 +10,15 @@ pub mod database;
 pub mod error;
 pub mod events;
 pub mod exchange_rates;
-pub mod health;
+mod hashing;
+mod health;
 pub mod image_store;
 pub mod items;
 pub mod jobs;
 pub mod logging;
-pub mod money;
+mod money;
 pub mod providers;
-pub mod quota;
+mod quota;
 pub mod routes;
 pub mod scans;
 pub mod schema;
@@ -25,5 +26,5 @@ pub mod stamps;
 pub mod state;
 pub mod subscriptions;
 pub mod users;
-pub mod validation;
+mod validation;
 pub mod valuation;

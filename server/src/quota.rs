@@ -4,7 +4,11 @@ use chrono::{DateTime, DurationRound, TimeDelta, Utc};
 use diesel::{prelude::*, query_dsl::methods::FilterDsl as UpsertFilter};
 use diesel_async::RunQueryDsl;
 
-use crate::{database::Connection, schema::usage_counters};
+use crate::{
+    database::Connection,
+    error::{ApiError, ErrorCode},
+    schema::usage_counters,
+};
 
 pub struct Quota {
     pub name: &'static str,
@@ -15,7 +19,7 @@ pub struct Quota {
 
 impl Quota {
     /// Counts one use by `subject`. Returns false, and counts nothing, at the limit.
-    pub async fn try_consume(
+    pub async fn try_consume_use(
         &self,
         connection: &mut Connection,
         subject: &str,
@@ -41,7 +45,30 @@ impl Quota {
         Ok(row_count == 1)
     }
 
-    /// Reverts the `try_consume` call that was made with `consumed_at`.
+    /// Like `try_consume_use`, but fails with `error_code` at the limit.
+    pub async fn consume_use(
+        &self,
+        connection: &mut Connection,
+        subject: &str,
+        now: DateTime<Utc>,
+        error_code: ErrorCode,
+    ) -> Result<(), ApiError> {
+        if self.try_consume_use(connection, subject, now).await? {
+            return Ok(());
+        }
+        let Self {
+            name,
+            limit,
+            window,
+        } = self;
+        let message = format!(
+            "limit of {limit} {name} in {} h is reached",
+            window.num_hours()
+        );
+        Err(ApiError::new(error_code, message))
+    }
+
+    /// Reverts the use that was counted at `consumed_at`.
     pub async fn refund_use(
         &self,
         connection: &mut Connection,
@@ -54,21 +81,6 @@ impl Quota {
             .execute(connection)
             .await?;
         Ok(())
-    }
-
-    pub async fn get_usage_count(
-        &self,
-        connection: &mut Connection,
-        subject: &str,
-        now: DateTime<Utc>,
-    ) -> QueryResult<i32> {
-        let usage_count = usage_counters::table
-            .find((self.name, subject, self.get_window_start(now)))
-            .select(usage_counters::usage_count)
-            .first(connection)
-            .await
-            .optional()?;
-        Ok(usage_count.unwrap_or(0))
     }
 
     fn get_window_start(&self, now: DateTime<Utc>) -> DateTime<Utc> {

@@ -6,6 +6,7 @@ use perfora_server::{
     config::Config,
     database::Connection,
     exchange_rates::{ExchangeRates, find_latest_rate_date},
+    items::ItemValue,
     scans::ScanStatus,
     schema::{collection_items, identifications, scans},
     users::increment_sync_version,
@@ -146,16 +147,12 @@ impl SampleItem {
             items::quantity.eq(self.quantity),
             items::notes.eq(""),
         );
-        let value_columns = (
-            items::estimate_id.eq(latest.id),
-            items::unit_value.eq(latest.median),
-            items::currency.eq(&latest.currency),
-            items::rate_date.eq(latest.rate_date),
-            items::price_change_percent.eq(change_percent),
-            items::last_priced_at.eq(latest.created_at),
-            items::last_attempted_at.eq(latest.created_at),
-            items::price_baseline_at.eq(first.created_at),
-        );
+        let value = ItemValue {
+            price_change_percent: change_percent,
+            price_baseline_at: Some(first.created_at),
+            ..ItemValue::new_baseline(latest)
+        };
+        let value_columns = (value, items::last_attempted_at.eq(latest.created_at));
         diesel::insert_into(items::table)
             .values((identity_columns, stamp_columns, value_columns))
             .execute(connection)

@@ -53,7 +53,6 @@ pub async fn open_magic_link(query: Query<MagicLinkQuery>) -> Result<HttpRespons
     let code = magic_code::parse_code(&query.code)?;
     Ok(HttpResponse::Ok()
         .content_type(ContentType::html())
-        .insert_header((header::CACHE_CONTROL, "no-store"))
         .insert_header((header::REFERRER_POLICY, "no-referrer"))
         .insert_header((
             header::CONTENT_SECURITY_POLICY,

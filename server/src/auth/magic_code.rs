@@ -3,10 +3,7 @@
 use chrono::{TimeDelta, Utc};
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
-use hmac::{Hmac, KeyInit, Mac};
 use lettre::Address;
-use secrecy::ExposeSecret;
-use sha2::Sha256;
 use unicode_normalization::UnicodeNormalization;
 
 use super::magic_link;
@@ -14,6 +11,8 @@ use crate::{
     config::Config,
     database::Connection,
     error::{ApiError, ErrorCode},
+    hashing::hash_text,
+    providers::ProviderError,
     quota::Quota,
     schema::magic_codes,
     state::AppState,
@@ -62,61 +61,69 @@ pub fn parse_code(text: &str) -> Result<String, ApiError> {
     ))
 }
 
-/// The hash is keyed because 8 digits could be recovered from a plain hash by enumeration.
-fn hash_text(config: &Config, text: &str) -> String {
-    let mac = Hmac::<Sha256>::new_from_slice(config.session_secret.expose_secret().as_bytes())
-        .expect("HMAC accepts a key of any length");
-    hex::encode(mac.chain_update(text).finalize().into_bytes())
-}
-
 fn hash_code(config: &Config, email: &str, code: &str) -> String {
-    hash_text(config, &format!("{email} {code}"))
+    hash_text(&config.session_secret, &format!("{email} {code}"))
 }
 
+/// A mail that fails leaves the previous code valid and does not count against the address. Its
+/// code is never stored, so failures cannot give an address more than its limit of attempts.
 pub async fn send_code(
     state: &AppState,
     email: &Address,
     client_network: &str,
 ) -> Result<(), ApiError> {
     let now = Utc::now();
-    let client_hash = hash_text(&state.config, client_network);
-    let email_hash = hash_text(&state.config, email.as_ref());
+    let client_hash = hash_text(&state.config.session_secret, client_network);
+    let email_hash = hash_text(&state.config.session_secret, email.as_ref());
     let mut connection = state.pool.get().await?;
     for (quota, subject) in [
         (MAILS_PER_CLIENT, &client_hash),
         (MAILS_PER_ADDRESS, &email_hash),
     ] {
-        if !quota.try_consume(&mut connection, subject, now).await? {
-            let message = format!(
-                "limit {} of {} per hour is reached",
-                quota.name, quota.limit
-            );
-            return Err(ApiError::new(ErrorCode::SignInLimitReached, message));
-        }
+        quota
+            .consume_use(&mut connection, subject, now, ErrorCode::SignInLimitReached)
+            .await?;
     }
-    let code = create_code(&mut connection, &state.config, email.as_ref()).await?;
     drop(connection);
 
+    let code = generate_code();
     let mail = magic_link::build_mail(&state.config, email, &code);
-    if let Err(error) = state.providers.mailer.send_mail(mail).await {
-        return Err(
-            ApiError::new(ErrorCode::MailUnavailable, "sign-in mail could not be sent")
-                .with_cause(error),
-        );
+    let delivery = state.providers.mailer.send_mail(mail).await;
+
+    let mut connection = state.pool.get().await?;
+    if let Err(error) = delivery {
+        MAILS_PER_ADDRESS
+            .refund_use(&mut connection, &email_hash, now)
+            .await?;
+        return Err(convert_mail_error(error));
     }
-    Ok(())
+    Ok(store_code(&mut connection, &state.config, email.as_ref(), &code).await?)
 }
 
-async fn create_code(
+fn generate_code() -> String {
+    (0..CODE_LENGTH)
+        .map(|_| rand::random_range('0'..='9'))
+        .collect()
+}
+
+fn convert_mail_error(error: ProviderError) -> ApiError {
+    let api_error = match error {
+        ProviderError::Rejected(_) => {
+            ApiError::new(ErrorCode::InvalidEmail, "email has no mailbox")
+        }
+        _ => ApiError::new(ErrorCode::MailUnavailable, "sign-in mail could not be sent"),
+    };
+    api_error.with_cause(error)
+}
+
+async fn store_code(
     connection: &mut Connection,
     config: &Config,
     email: &str,
-) -> QueryResult<String> {
-    let code: String = (0..CODE_LENGTH)
-        .map(|_| rand::random_range('0'..='9'))
-        .collect();
+    code: &str,
+) -> QueryResult<()> {
     let columns = (
-        magic_codes::code_hash.eq(hash_code(config, email, &code)),
+        magic_codes::code_hash.eq(hash_code(config, email, code)),
         magic_codes::attempt_count.eq(0),
         magic_codes::expires_at.eq(Utc::now() + CODE_LIFETIME),
     );
@@ -127,7 +134,7 @@ async fn create_code(
         .set(columns)
         .execute(connection)
         .await?;
-    Ok(code)
+    Ok(())
 }
 
 pub async fn consume_code(

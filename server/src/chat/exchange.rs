@@ -1,6 +1,7 @@
 //! One question and its reply. Both are stored, and counted, only if the assistant answers.
 
 use chrono::{TimeDelta, Utc};
+use diesel::QueryResult;
 use diesel_async::AsyncConnection;
 use serde_json::json;
 use uuid::Uuid;
@@ -33,54 +34,55 @@ pub async fn answer_question(
 ) -> Result<ChatExchange, ApiError> {
     let mut connection = state.pool.get().await?;
     let thread = queries::load_thread(&mut connection, user.id, thread_id).await?;
-    let messages = queries::load_messages(&mut connection, thread.id).await?;
-    let conversation = Conversation {
-        stamp_context: load_stamp_context(&mut connection, user, &thread).await?,
-        turns: build_turns(&messages, question),
-    };
-    if let Some(exchange) = find_exchange(messages, question.id) {
+    if let Some(exchange) = queries::find_exchange(&mut connection, thread.id, question.id).await? {
         return Ok(exchange);
     }
-
+    let conversation = Conversation {
+        stamp_context: load_stamp_context(&mut connection, user, &thread).await?,
+        turns: load_turns(&mut connection, thread.id, question).await?,
+    };
     let (subject, asked_at) = (user.id.to_string(), Utc::now());
-    if !MESSAGES_PER_DAY
-        .try_consume(&mut connection, &subject, asked_at)
-        .await?
-    {
-        let message = format!(
-            "limit of {} messages per UTC day is reached",
-            MESSAGES_PER_DAY.limit
-        );
-        return Err(ApiError::new(ErrorCode::ChatLimitReached, message));
-    }
+    MESSAGES_PER_DAY
+        .consume_use(
+            &mut connection,
+            &subject,
+            asked_at,
+            ErrorCode::ChatLimitReached,
+        )
+        .await?;
     drop(connection);
 
-    let exchange = create_exchange(state, &thread, question, &conversation).await;
-    if exchange.is_err() {
-        MESSAGES_PER_DAY
-            .refund_use(&mut *state.pool.get().await?, &subject, asked_at)
-            .await?;
+    let creation = create_exchange(state, &thread, question, &conversation).await;
+    if let Ok(Some(exchange)) = creation {
+        return Ok(exchange);
     }
-    exchange
+    let mut connection = state.pool.get().await?;
+    MESSAGES_PER_DAY
+        .refund_use(&mut connection, &subject, asked_at)
+        .await?;
+    creation?;
+    // A concurrent request with the same `question.id` has stored, and counted, the exchange.
+    queries::find_exchange(&mut connection, thread.id, question.id)
+        .await?
+        .ok_or_else(|| {
+            ApiError::invalid_request(format!("id {} belongs to another message", question.id))
+        })
 }
 
+/// Returns `None` if `question.id` exists by the time that the assistant has replied.
 async fn create_exchange(
     state: &AppState,
     thread: &ChatThread,
     question: &NewChatMessage,
     conversation: &Conversation,
-) -> Result<ChatExchange, ApiError> {
+) -> Result<Option<ChatExchange>, ApiError> {
     let reply = request_reply(state, conversation).await.map_err(|error| {
         ApiError::new(ErrorCode::AssistantUnavailable, "assistant did not reply").with_cause(error)
     })?;
     let mut connection = state.pool.get().await?;
     connection
         .transaction(async |connection| {
-            queries::insert_exchange(connection, thread, question, &reply).await?;
-            let messages = queries::load_messages(connection, thread.id).await?;
-            find_exchange(messages, question.id).ok_or_else(|| {
-                ApiError::invalid_request(format!("id {} belongs to another message", question.id))
-            })
+            queries::insert_exchange(connection, thread, question, &reply).await
         })
         .await
 }
@@ -98,29 +100,21 @@ async fn request_reply(
     finalize_reply(&reply).ok_or_else(|| ProviderError::Failed("reply is empty".to_owned()))
 }
 
-fn find_exchange(messages: Vec<ChatMessage>, question_id: Uuid) -> Option<ChatExchange> {
-    let mut messages = messages.into_iter();
-    let question =
-        messages.find(|message| message.id == question_id && message.role == ChatRole::User)?;
-    Some(ChatExchange {
-        question,
-        reply: messages.next()?,
-    })
-}
-
-fn build_turns(messages: &[ChatMessage], question: &NewChatMessage) -> Vec<Turn> {
-    let first_index = messages.len().saturating_sub(MAX_TURN_COUNT - 1);
-    messages[first_index..]
-        .iter()
-        .map(|message| Turn {
-            role: message.role,
-            text: message.text.clone(),
-        })
-        .chain([Turn {
-            role: ChatRole::User,
-            text: question.text.clone(),
-        }])
-        .collect()
+async fn load_turns(
+    connection: &mut Connection,
+    thread_id: Uuid,
+    question: &NewChatMessage,
+) -> QueryResult<Vec<Turn>> {
+    let messages = queries::load_latest_messages(connection, thread_id, MAX_TURN_COUNT - 1).await?;
+    let earlier_turns = messages.into_iter().map(|message| Turn {
+        role: message.role,
+        text: message.text,
+    });
+    let new_turn = Turn {
+        role: ChatRole::User,
+        text: question.text.clone(),
+    };
+    Ok(earlier_turns.chain([new_turn]).collect())
 }
 
 async fn load_stamp_context(

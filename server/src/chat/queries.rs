@@ -71,13 +71,54 @@ pub async fn load_messages(
         .await
 }
 
-/// Stores a question with its reply, unless `question.id` exists. Call it in a transaction.
+/// Returns the last `max_count` messages, oldest first.
+pub async fn load_latest_messages(
+    connection: &mut Connection,
+    thread_id: Uuid,
+    max_count: usize,
+) -> QueryResult<Vec<ChatMessage>> {
+    let mut messages = ChatMessage::query()
+        .filter(chat_messages::thread_id.eq(thread_id))
+        .order(chat_messages::sequence_number.desc())
+        .limit(max_count as i64)
+        .load(connection)
+        .await?;
+    messages.reverse();
+    Ok(messages)
+}
+
+pub async fn find_exchange(
+    connection: &mut Connection,
+    thread_id: Uuid,
+    question_id: Uuid,
+) -> QueryResult<Option<ChatExchange>> {
+    let question: Option<(ChatMessage, i64)> = chat_messages::table
+        .find(question_id)
+        .filter(chat_messages::thread_id.eq(thread_id))
+        .filter(chat_messages::role.eq(ChatRole::User))
+        .select((ChatMessage::as_select(), chat_messages::sequence_number))
+        .first(connection)
+        .await
+        .optional()?;
+    let Some((question, sequence_number)) = question else {
+        return Ok(None);
+    };
+    let reply = ChatMessage::query()
+        .filter(chat_messages::thread_id.eq(thread_id))
+        .filter(chat_messages::sequence_number.gt(sequence_number))
+        .order(chat_messages::sequence_number)
+        .first(connection)
+        .await?;
+    Ok(Some(ChatExchange { question, reply }))
+}
+
+/// Returns `None`, and stores no message, if `question.id` exists. Call it in a transaction.
 pub async fn insert_exchange(
     connection: &mut Connection,
     thread: &ChatThread,
     question: &NewChatMessage,
     reply: &str,
-) -> Result<(), ApiError> {
+) -> Result<Option<ChatExchange>, ApiError> {
     let title = thread
         .title
         .clone()
@@ -93,46 +134,28 @@ pub async fn insert_exchange(
     if thread_count == 0 {
         return Err(ApiError::not_found("thread", thread.id));
     }
-    if insert_message(
-        connection,
-        thread.id,
-        question.id,
-        ChatRole::User,
-        &question.text,
-    )
-    .await?
-    {
-        insert_message(
-            connection,
-            thread.id,
-            Uuid::new_v4(),
-            ChatRole::Assistant,
-            reply,
-        )
+    let build_insert = |message_id: Uuid, role: ChatRole, text: &str| {
+        diesel::insert_into(chat_messages::table)
+            .values((
+                chat_messages::id.eq(message_id),
+                chat_messages::thread_id.eq(thread.id),
+                chat_messages::role.eq(role),
+                chat_messages::text.eq(text.to_owned()),
+            ))
+            .on_conflict_do_nothing()
+            .returning(ChatMessage::as_returning())
+    };
+    let question = build_insert(question.id, ChatRole::User, &question.text)
+        .get_result(connection)
+        .await
+        .optional()?;
+    let Some(question) = question else {
+        return Ok(None);
+    };
+    let reply = build_insert(Uuid::new_v4(), ChatRole::Assistant, reply)
+        .get_result(connection)
         .await?;
-    }
-    Ok(())
-}
-
-/// Returns false if `message_id` exists.
-async fn insert_message(
-    connection: &mut Connection,
-    thread_id: Uuid,
-    message_id: Uuid,
-    role: ChatRole,
-    text: &str,
-) -> QueryResult<bool> {
-    let row_count = diesel::insert_into(chat_messages::table)
-        .values((
-            chat_messages::id.eq(message_id),
-            chat_messages::thread_id.eq(thread_id),
-            chat_messages::role.eq(role),
-            chat_messages::text.eq(text),
-        ))
-        .on_conflict_do_nothing()
-        .execute(connection)
-        .await?;
-    Ok(row_count == 1)
+    Ok(Some(ChatExchange { question, reply }))
 }
 
 /// Call it in a transaction.

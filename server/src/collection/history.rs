@@ -11,7 +11,7 @@ use super::{
     total::load_total,
 };
 use crate::{
-    database::Connection, error::ApiError, items::CurrencyConverter, money::round_money,
+    database::Connection, error::ApiError, exchange_rates::CurrencyConverter, money::round_money,
     schema::refreshes, users::User,
 };
 

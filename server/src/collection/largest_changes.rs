@@ -13,8 +13,8 @@ use uuid::Uuid;
 
 use super::{HistoryRange, ItemChange, LargestChanges, percent::calculate_percent};
 use crate::{
-    database::Connection, error::ApiError, items::CurrencyConverter, schema::collection_items,
-    users::User,
+    database::Connection, error::ApiError, exchange_rates::CurrencyConverter,
+    schema::collection_items, users::User,
 };
 
 const MAX_CHANGE_COUNT: usize = 5;

@@ -13,8 +13,8 @@ use super::{RefreshOutcome, percent::calculate_percent, summary::RefreshRow, tot
 use crate::{
     database::Connection,
     error::ApiError,
-    exchange_rates::find_latest_rate_date,
-    items::{CurrencyConverter, ItemRow, ItemValue},
+    exchange_rates::{CurrencyConverter, find_latest_rate_date},
+    items::{ItemRow, ItemValue},
     schema::{collection_items, refreshes},
     users::{User, increment_sync_version},
     valuation::{EstimateRow, MarketStatus, Pricing, insert_estimates, store_listings},

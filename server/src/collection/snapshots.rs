@@ -9,8 +9,11 @@ use uuid::Uuid;
 
 use super::{Snapshot, total::load_total};
 use crate::{
-    database::Connection, error::ApiError, exchange_rates::find_latest_rate_date,
-    items::CurrencyConverter, schema::collection_snapshots, users::User,
+    database::Connection,
+    error::ApiError,
+    exchange_rates::{CurrencyConverter, find_latest_rate_date},
+    schema::collection_snapshots,
+    users::User,
 };
 
 #[derive(HasQuery, Insertable)]

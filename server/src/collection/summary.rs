@@ -8,7 +8,8 @@ use uuid::Uuid;
 
 use super::{CollectionSummary, RefreshChange, percent::calculate_percent, total::load_total};
 use crate::{
-    database::Connection, error::ApiError, items::CurrencyConverter, schema::refreshes, users::User,
+    database::Connection, error::ApiError, exchange_rates::CurrencyConverter, schema::refreshes,
+    users::User,
 };
 
 /// A refresh that has any price change.

@@ -9,7 +9,7 @@ use diesel_async::RunQueryDsl;
 use rust_decimal::Decimal;
 
 use crate::{
-    database::Connection, error::ApiError, items::CurrencyConverter, money::round_money,
+    database::Connection, error::ApiError, exchange_rates::CurrencyConverter, money::round_money,
     schema::collection_items, users::User,
 };
 

@@ -24,7 +24,7 @@ impl ExchangeRates {
     ///
     /// A currency missing on that date takes its last rate before it. A `rate_date` that is absent
     /// or predates a currency's rates takes the earliest. Returns `None` if a currency has no rate.
-    pub fn convert(
+    pub fn convert_amount(
         &self,
         amount: Decimal,
         source_currency: &str,
@@ -69,7 +69,7 @@ mod tests {
         let rates = ExchangeRates::from_iter(
             rows.map(|(currency, day, rate)| (currency.to_owned(), build_date(day), rate)),
         );
-        rates.convert(dec!(10), "USD", target_currency, day.map(build_date))
+        rates.convert_amount(dec!(10), "USD", target_currency, day.map(build_date))
     }
 
     #[test]
@@ -100,7 +100,7 @@ mod tests {
 
     #[test]
     fn same_currency_needs_no_rate() {
-        let amount = ExchangeRates::default().convert(dec!(10), "USD", "USD", None);
+        let amount = ExchangeRates::default().convert_amount(dec!(10), "USD", "USD", None);
 
         assert_eq!(amount, Some(dec!(10.00)));
     }

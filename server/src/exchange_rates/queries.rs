@@ -29,12 +29,14 @@ pub async fn load_offered_currencies(connection: &mut Connection) -> QueryResult
         .await
 }
 
-/// Loads the rates of all dates for `currencies`, which must include both source and target.
+/// Loads the rates of all dates that convert `source_currencies` to `target_currency`.
 pub async fn load_exchange_rates(
     connection: &mut Connection,
-    currencies: impl IntoIterator<Item = &str>,
+    source_currencies: Vec<&str>,
+    target_currency: &str,
 ) -> QueryResult<ExchangeRates> {
-    let currencies = BTreeSet::from_iter(currencies);
+    let mut currencies = BTreeSet::from_iter(source_currencies);
+    currencies.insert(target_currency);
     if currencies.len() < 2 {
         return Ok(ExchangeRates::default());
     }

@@ -46,6 +46,15 @@ fn build_rgba_file(pixel: [u8; 4], format: ImageFormat) -> Vec<u8> {
     file.into_inner()
 }
 
+fn build_file_of_each_format() -> [Vec<u8>; 4] {
+    [
+        build_jpeg(|_| {}),
+        build_jpeg(|jpeg| jpeg.set_progressive(true)),
+        build_rgba_file([1, 2, 3, 255], ImageFormat::Png),
+        build_rgba_file([1, 2, 3, 255], ImageFormat::WebP),
+    ]
+}
+
 /// Big-endian TIFF data whose only entry is the orientation (tag 0x0112, one SHORT).
 fn build_exif(orientation: u8) -> Vec<u8> {
     let header_and_entry = b"MM\0*\0\0\0\x08\0\x01\x01\x12\0\x03\0\0\0\x01\0";
@@ -159,6 +168,13 @@ fn shrinks_large_photo_in_proportion() {
 }
 
 #[test]
+fn shrinks_narrow_photo_to_at_least_one_pixel() {
+    let photo = convert_upload(&build_uniform_jpeg(&RED, ColorType::Rgb, 4000, 1));
+
+    assert_eq!(read_pixels(&photo.thumbnail).dimensions(), (320, 1));
+}
+
+#[test]
 fn keeps_rgb_profile() {
     let profile = build_icc_profile(b"RGB ");
 
@@ -206,17 +222,24 @@ fn rejects_other_formats() {
 
 #[test]
 fn rejects_truncated_file_of_each_format() {
-    let uploads = [
-        build_jpeg(|_| {}),
-        build_jpeg(|jpeg| jpeg.set_progressive(true)),
-        build_rgba_file([1, 2, 3, 255], ImageFormat::Png),
-        build_rgba_file([1, 2, 3, 255], ImageFormat::WebP),
-    ];
-
-    for upload in uploads {
+    for upload in build_file_of_each_format() {
         let code = get_error_code(&upload[..upload.len() - 30]);
 
         assert_eq!(code, ErrorCode::PhotoCorrupt);
+    }
+}
+
+#[test]
+fn corrupt_byte_causes_no_internal_error() {
+    for upload in build_file_of_each_format() {
+        for index in 0..upload.len() {
+            let mut corrupt_upload = upload.clone();
+            corrupt_upload[index] ^= 0b11;
+
+            let code = convert_photo(&corrupt_upload).err().map(|error| error.code);
+
+            assert_ne!(code, Some(ErrorCode::InternalError), "byte {index}");
+        }
     }
 }
 

@@ -1,64 +1,11 @@
-//! Conversion of stored amounts to the account's currency. Nothing stored is rewritten.
+//! Conversion of stored items to the API's type, in the account's currency.
 
-use anyhow::Context;
-use chrono::NaiveDate;
-use diesel::QueryResult;
 use rust_decimal::Decimal;
 
 use super::{Item, ItemRow};
 use crate::{
-    database::Connection,
-    error::ApiError,
-    exchange_rates::{ExchangeRates, load_exchange_rates},
-    users::User,
-    valuation::{Estimate, EstimateRow},
+    database::Connection, error::ApiError, exchange_rates::CurrencyConverter, users::User,
 };
-
-/// Converts each amount with the rates of its own `rate_date`.
-///
-/// Amounts are stored only in currencies that were offered, so a missing rate is an internal error.
-pub struct CurrencyConverter {
-    target_currency: String,
-    rates: ExchangeRates,
-}
-
-impl CurrencyConverter {
-    pub async fn load(
-        connection: &mut Connection,
-        source_currencies: Vec<&str>,
-        target_currency: &str,
-    ) -> QueryResult<Self> {
-        let currencies = source_currencies.into_iter().chain([target_currency]);
-        Ok(Self {
-            target_currency: target_currency.to_owned(),
-            rates: load_exchange_rates(connection, currencies).await?,
-        })
-    }
-
-    pub fn convert_amount(
-        &self,
-        amount: Decimal,
-        currency: &str,
-        rate_date: Option<NaiveDate>,
-    ) -> anyhow::Result<Decimal> {
-        self.rates
-            .convert(amount, currency, &self.target_currency, rate_date)
-            .with_context(|| self.describe_missing_rate(currency))
-    }
-
-    pub fn convert_estimate(&self, estimate: &EstimateRow) -> anyhow::Result<Estimate> {
-        estimate
-            .convert(&self.rates, &self.target_currency)
-            .with_context(|| self.describe_missing_rate(&estimate.currency))
-    }
-
-    fn describe_missing_rate(&self, currency: &str) -> String {
-        format!(
-            "no exchange rate from {currency} to {}",
-            self.target_currency
-        )
-    }
-}
 
 pub async fn convert_items(
     connection: &mut Connection,
@@ -86,7 +33,7 @@ fn build_item(row: ItemRow, converter: &CurrencyConverter) -> Result<Item, ApiEr
     let estimate = row
         .estimate
         .as_ref()
-        .map(|estimate| converter.convert_estimate(estimate))
+        .map(|estimate| estimate.to_estimate(converter))
         .transpose()?;
     let quantity = Decimal::from(row.fields.quantity);
     Ok(Item {

@@ -2,10 +2,10 @@ use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
-use super::{CurrencyConverter, ItemHistory, PricePoint, load_item_row};
+use super::{ItemHistory, PricePoint, load_item_row};
 use crate::{
-    database::Connection, error::ApiError, schema::value_estimates, users::User,
-    valuation::EstimateRow,
+    database::Connection, error::ApiError, exchange_rates::CurrencyConverter,
+    schema::value_estimates, users::User, valuation::EstimateRow,
 };
 
 pub async fn load_item_history(
@@ -38,7 +38,7 @@ fn build_price_point(
     row: &EstimateRow,
     converter: &CurrencyConverter,
 ) -> anyhow::Result<PricePoint> {
-    let estimate = converter.convert_estimate(row)?;
+    let estimate = row.to_estimate(converter)?;
     Ok(PricePoint {
         priced_at: row.created_at,
         low: estimate.low,

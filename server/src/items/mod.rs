@@ -11,7 +11,7 @@ mod rows;
 mod saving;
 mod sync;
 
-pub use conversion::{CurrencyConverter, convert_item};
+pub use conversion::convert_item;
 pub use models::*;
 pub use purge::purge_deleted_items;
 pub use queries::{find_item, load_item_row, load_item_rows, match_active_items};

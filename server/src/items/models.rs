@@ -59,7 +59,7 @@ pub struct NewItem {
 }
 
 /// The changed fields of an item. An absent field is unchanged; null clears it.
-#[derive(Debug, Default, Deserialize, ToSchema)]
+#[derive(Debug, Deserialize, ToSchema)]
 pub struct ItemEdit {
     pub updated_at: DateTime<Utc>,
     #[schema(nullable = false)]

@@ -1,7 +1,7 @@
 use actix_multipart::form::MultipartForm;
 use actix_web::{
     HttpResponse, delete, get,
-    http::header,
+    http::header::ContentType,
     patch, post, rt,
     web::{Data, Json, Path, Query},
 };
@@ -126,13 +126,7 @@ pub async fn get_image(
         .image_store
         .read_photo(user_id, image_key, query.size)
         .await?;
-    // A key's content never changes. `Vary` keeps it from another account on the same device.
     Ok(HttpResponse::Ok()
-        .insert_header(header::ContentType::jpeg())
-        .insert_header((
-            header::CACHE_CONTROL,
-            "private, max-age=31536000, immutable",
-        ))
-        .insert_header((header::VARY, "Authorization"))
+        .content_type(ContentType::jpeg())
         .body(jpeg))
 }

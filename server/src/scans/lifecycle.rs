@@ -23,7 +23,7 @@ use crate::{
     state::AppState,
 };
 
-pub const IDENTIFICATIONS_PER_DAY: Quota = Quota {
+const IDENTIFICATIONS_PER_DAY: Quota = Quota {
     name: "identifications",
     limit: 2000,
     window: TimeDelta::days(1),
@@ -123,21 +123,10 @@ pub async fn delete_scan(state: &AppState, user_id: Uuid, scan_id: Uuid) -> Resu
 }
 
 async fn consume_quota(connection: &mut Connection, user_id: Uuid) -> Result<(), ApiError> {
-    let quota = IDENTIFICATIONS_PER_DAY;
-    if quota
-        .try_consume(connection, &user_id.to_string(), Utc::now())
-        .await?
-    {
-        return Ok(());
-    }
-    let message = format!(
-        "limit of {} identifications per UTC day is reached",
-        quota.limit
-    );
-    Err(ApiError::new(
-        ErrorCode::IdentificationLimitReached,
-        message,
-    ))
+    let error_code = ErrorCode::IdentificationLimitReached;
+    IDENTIFICATIONS_PER_DAY
+        .consume_use(connection, &user_id.to_string(), Utc::now(), error_code)
+        .await
 }
 
 /// Moves an `identifying` scan to `identified` or `failed`, unless it was deleted meanwhile.

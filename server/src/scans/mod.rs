@@ -9,7 +9,6 @@ mod selection;
 mod upload_form;
 
 pub use identification::identify_photo;
-pub use lifecycle::IDENTIFICATIONS_PER_DAY;
 pub use models::*;
 pub use queries::{load_scan, lock_scan, mark_scan_saved};
 pub use upload_form::MAX_PHOTO_BYTES;

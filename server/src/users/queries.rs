@@ -55,7 +55,8 @@ pub async fn find_or_create_user_by_email(
         .await
 }
 
-/// An unknown `subject` is linked to the account of `verified_email`, if there is one.
+/// An unknown `subject` signs in to the account of `verified_email`, if there is one, and is linked
+/// to it unless another subject already is.
 pub async fn find_or_create_user_by_apple_subject(
     connection: &mut Connection,
     subject: &str,
@@ -69,6 +70,7 @@ pub async fn find_or_create_user_by_apple_subject(
     if let Some(email) = verified_email {
         let user = find_or_create_user_by_email(connection, email, device).await?;
         diesel::update(users::table.find(user.id))
+            .filter(users::apple_subject.is_null())
             .set(users::apple_subject.eq(subject))
             .execute(connection)
             .await?;

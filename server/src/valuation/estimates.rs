@@ -8,7 +8,8 @@ use uuid::Uuid;
 
 use super::models::Estimate;
 use crate::{
-    database::Connection, exchange_rates::ExchangeRates, schema::value_estimates, stamps::Condition,
+    database::Connection, exchange_rates::CurrencyConverter, schema::value_estimates,
+    stamps::Condition,
 };
 
 #[derive(Clone, Debug, HasQuery, Insertable, PartialEq)]
@@ -33,11 +34,10 @@ pub struct EstimateRow {
 }
 
 impl EstimateRow {
-    /// Converts at the estimate's own rate date. Returns `None` if `rates` lack either currency.
-    pub fn convert(&self, rates: &ExchangeRates, currency: &str) -> Option<Estimate> {
+    pub fn to_estimate(&self, converter: &CurrencyConverter) -> anyhow::Result<Estimate> {
         let convert_amount =
-            |amount| rates.convert(amount, &self.currency, currency, self.rate_date);
-        Some(Estimate {
+            |amount| converter.convert_amount(amount, &self.currency, self.rate_date);
+        Ok(Estimate {
             id: self.id,
             condition: self.condition,
             low: convert_amount(self.low)?,
@@ -45,7 +45,7 @@ impl EstimateRow {
             high: convert_amount(self.high)?,
             average: convert_amount(self.average)?,
             listing_count: self.listing_count,
-            currency: currency.to_owned(),
+            currency: converter.target_currency.clone(),
             is_condition_fallback: self.is_condition_fallback,
             fetched_at: self.fetched_at,
         })
@@ -83,7 +83,6 @@ pub async fn load_pricing_estimates(
 pub async fn find_scan_estimate(
     connection: &mut Connection,
     scan_id: Uuid,
-
     estimate_id: Uuid,
 ) -> QueryResult<Option<EstimateRow>> {
     EstimateRow::query()

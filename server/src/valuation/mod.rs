@@ -17,7 +17,7 @@ pub mod selection;
 mod selection_tests;
 mod short_query;
 mod similar_listings;
-pub mod statistics;
+mod statistics;
 #[cfg(test)]
 mod test_support;
 

@@ -1,7 +1,5 @@
 //! Prices a stamp: searches, classifies the results, and derives estimates from them.
 
-use std::time::Duration;
-
 use chrono::{DateTime, NaiveDate, SubsecRound, Utc};
 use diesel::QueryResult;
 use tokio::time::Instant;
@@ -23,9 +21,6 @@ use crate::{
     state::AppState,
     users::User,
 };
-
-/// Shared by all marketplace calls for one stamp.
-const SEARCH_TIMEOUT: Duration = Duration::from_secs(8);
 
 #[derive(Clone, Copy)]
 pub struct PricingRequest<'request> {
@@ -56,7 +51,7 @@ pub async fn price_stamp(
     user: &User,
     request: PricingRequest<'_>,
 ) -> Result<Pricing, ApiError> {
-    let deadline = Instant::now() + SEARCH_TIMEOUT;
+    let deadline = Instant::now() + state.config.market_search_timeout;
     let mut queries = vec![(request.search_query.to_owned(), QueryKind::Original)];
     let short_query = shorten_query(request.search_query, request.stamp);
     queries.extend(short_query.map(|query| (query, QueryKind::Shortened)));
@@ -105,12 +100,11 @@ pub async fn load_converter(
     currency: &str,
     rate_date: Option<NaiveDate>,
 ) -> QueryResult<PriceConverter> {
-    let mut currencies = vec![currency];
-    currencies.extend(listings.iter().map(|listing| listing.currency.as_str()));
+    let currencies = listings.iter().map(|row| row.currency.as_str()).collect();
     Ok(PriceConverter {
         currency: currency.to_owned(),
         rate_date,
-        rates: load_exchange_rates(connection, currencies).await?,
+        rates: load_exchange_rates(connection, currencies, currency).await?,
     })
 }
 

@@ -12,7 +12,7 @@ use super::{
 use crate::{
     database::Connection,
     error::{ApiError, ErrorCode},
-    exchange_rates::load_exchange_rates,
+    exchange_rates::CurrencyConverter,
     scans::{Scan, ScanStatus, load_scan, lock_scan},
     stamps::{Candidate, Condition},
     state::AppState,
@@ -62,15 +62,14 @@ pub async fn load_valuation(
 ) -> Result<Valuation, ApiError> {
     let row = load_valuation_row(connection, scan_id).await?;
     let estimates = load_pricing_estimates(connection, scan_id, row.priced_at).await?;
-    let mut currencies = vec![currency];
-    currencies.extend(estimates.iter().map(|estimate| estimate.currency.as_str()));
-    let rates = load_exchange_rates(connection, currencies).await?;
+    let currencies = estimates.iter().map(|row| row.currency.as_str()).collect();
+    let converter = CurrencyConverter::load(connection, currencies, currency).await?;
     Ok(Valuation {
         market_status: row.market_status,
         estimates: estimates
             .iter()
-            .filter_map(|estimate| estimate.convert(&rates, currency))
-            .collect(),
+            .map(|estimate| estimate.to_estimate(&converter))
+            .collect::<Result<_, _>>()?,
         found_listing_count: count_listings(connection, scan_id).await?,
         suggested_catalogue_hint: row.suggested_catalogue_hint,
         fetched_at: row.fetched_at,

@@ -40,7 +40,7 @@ pub async fn acquire_permit(
 ) -> QueryResult<Option<SearchPermit>> {
     let consumed_at = Utc::now();
     let has_priority = PRIORITY_QUOTA
-        .try_consume(connection, &user_id.to_string(), consumed_at)
+        .try_consume_use(connection, &user_id.to_string(), consumed_at)
         .await?;
     let reserve = if has_priority {
         0
@@ -48,7 +48,7 @@ pub async fn acquire_permit(
         daily_limit / RESERVED_FRACTION_DIVISOR
     };
     let is_permitted = build_service_quota(daily_limit - reserve)
-        .try_consume(connection, SERVICE_SUBJECT, consumed_at)
+        .try_consume_use(connection, SERVICE_SUBJECT, consumed_at)
         .await?;
     Ok(is_permitted.then_some(SearchPermit {
         user_id,

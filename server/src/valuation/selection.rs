@@ -73,7 +73,8 @@ fn convert_listing<'listings>(
         rate_date,
         rates,
     } = converter;
-    let converted_price = rates.convert(listing.price, &listing.currency, currency, *rate_date);
+    let converted_price =
+        rates.convert_amount(listing.price, &listing.currency, currency, *rate_date);
     let currency_exclusion = converted_price
         .is_none()
         .then_some(ExclusionReason::UnconvertibleCurrency);

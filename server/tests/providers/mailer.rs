@@ -116,6 +116,14 @@ async fn other_refusals_are_provider_failures() {
     }
 }
 
+#[tokio::test]
+async fn provider_failure_does_not_name_the_address() {
+    let (result, _) = send_mail("452 4.2.2 <ada@example.com>: Mailbox full").await;
+
+    let message = result.unwrap_err().to_string();
+    assert!(message.ends_with("<recipient>: Mailbox full"), "{message}");
+}
+
 #[tokio::test(start_paused = true)]
 async fn server_without_a_greeting_times_out() {
     let (_listener, mailer) = bind_listener().await;

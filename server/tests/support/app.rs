@@ -1,6 +1,7 @@
 use std::time::Duration;
 
 use actix_web::web::Data;
+use chrono::{DurationRound, TimeDelta, Utc};
 use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
 use perfora_server::{
     application::Application, auth::SessionResponse, config::Config,
@@ -16,6 +17,8 @@ use super::{TestClient, TestResponse, postgres_server};
 use crate::fakes::Fakes;
 
 const POOL_SIZE: usize = 4;
+/// Leaves a wide margin for a loaded machine.
+const MAX_TEST_DURATION: Duration = Duration::from_secs(60);
 /// Keeps the tests of a many-core machine within PostgreSQL's default of 100 connections.
 static RUNNING_APPS: Semaphore = Semaphore::const_new(12);
 
@@ -36,6 +39,8 @@ impl TestApp {
 
     pub async fn start_with_config(modify_config: impl FnOnce(&mut Config)) -> Self {
         let permit = RUNNING_APPS.acquire().await.unwrap();
+        // Daily quotas, snapshots and the fake exchange rates depend on the UTC date.
+        avoid_window_boundary(TimeDelta::days(1)).await;
         let mut database_url = postgres_server::get_database_url().unwrap();
         database_url.set_path(&format!("perfora_test_{}", Uuid::new_v4().simple()));
         postgres_server::create_database_if_missing(&database_url)
@@ -52,6 +57,7 @@ impl TestApp {
             model_provider_name: "Example AI".to_owned(),
             ebay_verification_token: "test-verification-token-of-32-characters".into(),
             ebay_daily_search_limit: 5000,
+            market_search_timeout: MAX_TEST_DURATION,
         };
         modify_config(&mut config);
 
@@ -161,4 +167,15 @@ pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
     tokio::time::timeout(Duration::from_secs(30), poll_condition)
         .await
         .expect("condition is false after 30 s");
+}
+
+/// Waits for the next UTC `window` if the current one could end during the test.
+pub async fn avoid_window_boundary(window: TimeDelta) {
+    let now = Utc::now();
+    let remaining_time = (now.duration_round_up(window).unwrap() - now)
+        .to_std()
+        .unwrap();
+    if remaining_time < MAX_TEST_DURATION {
+        tokio::time::sleep(remaining_time).await;
+    }
 }

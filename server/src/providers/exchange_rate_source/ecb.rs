@@ -7,11 +7,10 @@ use chrono::NaiveDate;
 use reqwest::Client;
 use rust_decimal::Decimal;
 use serde::Deserialize;
-use url::Url;
 
 use super::{DailyRates, ExchangeRateSource};
 use crate::{
-    config::{ConfigError, Environment},
+    config::{ConfigError, Environment, HttpUrl},
     providers::ProviderError,
 };
 
@@ -49,9 +48,9 @@ pub struct EcbClient {
 
 impl EcbClient {
     pub fn from_environment(environment: &Environment) -> Result<Self, ConfigError> {
-        let url: Option<Url> = environment.parse_optional("EXCHANGE_RATES_URL")?;
+        let url = environment.parse_optional("EXCHANGE_RATES_URL")?;
         Ok(Self {
-            url: url.map_or(DEFAULT_URL.to_owned(), String::from),
+            url: url.map_or(DEFAULT_URL.to_owned(), |HttpUrl(url)| url.into()),
             http_client: Client::new(),
         })
     }

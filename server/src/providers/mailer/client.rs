@@ -2,7 +2,7 @@ use std::time::Duration;
 
 use async_trait::async_trait;
 use lettre::{
-    AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
+    Address, AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
     message::{Mailbox, MultiPart},
     transport::smtp,
 };
@@ -47,7 +47,7 @@ impl Mailer for SmtpMailer {
         let message = Message::builder()
             .message_id(Some(message_id))
             .from(self.sender.clone())
-            .to(mail.recipient.into())
+            .to(mail.recipient.clone().into())
             .subject(mail.subject)
             .multipart(MultiPart::alternative_plain_html(
                 mail.text_body,
@@ -57,18 +57,20 @@ impl Mailer for SmtpMailer {
         tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message))
             .await
             .map_err(|_| ProviderError::Timeout)?
-            .map_err(convert_smtp_error)?;
+            .map_err(|error| convert_smtp_error(&error, &mail.recipient))?;
         Ok(())
     }
 }
 
-fn convert_smtp_error(error: smtp::Error) -> ProviderError {
-    let message = error.to_string();
+/// The server's reply often repeats `recipient`, which must stay out of the log.
+fn convert_smtp_error(error: &smtp::Error, recipient: &Address) -> ProviderError {
+    let message = error
+        .to_string()
+        .replace(&recipient.to_string(), "recipient");
     let bad_recipient_code = message
         .split_whitespace()
         .find(|word| BAD_RECIPIENT_CODES.contains(word));
     match bad_recipient_code {
-        // The server's own text repeats the address, which must stay out of the log.
         Some(code) => ProviderError::Rejected(format!("recipient has SMTP status {code}")),
         None => ProviderError::Failed(message),
     }

@@ -14,7 +14,7 @@ use url::Url;
 
 use self::response::{AttemptError, read_completion};
 use super::ProviderError;
-use crate::config::{ConfigError, Environment};
+use crate::config::{Environment, HttpUrl};
 
 /// Includes a model's hidden reasoning, so it is far above the length of a reply.
 const DEFAULT_MAX_COMPLETION_TOKENS: u32 = 4096;
@@ -58,7 +58,7 @@ impl ModelClient {
             .unwrap_or(DEFAULT_MAX_COMPLETION_TOKENS);
         Ok(Self {
             http_client: reqwest::Client::builder().build()?,
-            completions_url: build_completions_url(environment.parse_required("MODEL_BASE_URL")?)?,
+            completions_url: build_completions_url(environment.parse_required("MODEL_BASE_URL")?),
             api_key: api_key.map(SecretString::from),
             parameters: ModelParameters {
                 model: environment.parse_required(model_variable)?,
@@ -114,18 +114,12 @@ impl ModelClient {
 }
 
 /// Accepts the base URL with or without a trailing slash, and the endpoint's own URL.
-fn build_completions_url(mut url: Url) -> Result<Url, ConfigError> {
+fn build_completions_url(HttpUrl(mut url): HttpUrl) -> Url {
     const ENDPOINT_PATH: &str = "/chat/completions";
-    if !matches!(url.scheme(), "http" | "https") {
-        return Err(ConfigError::invalid(
-            "MODEL_BASE_URL",
-            "must start with https:// or http://",
-        ));
-    }
     let base_path = url
         .path()
         .trim_end_matches('/')
         .trim_end_matches(ENDPOINT_PATH);
     url.set_path(&format!("{base_path}{ENDPOINT_PATH}"));
-    Ok(url)
+    url
 }

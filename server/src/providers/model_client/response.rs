@@ -90,6 +90,10 @@ fn strip_reasoning(content: &str) -> &str {
 }
 
 fn classify_error(status: StatusCode, body: &[u8], retry_delay: Duration) -> AttemptError {
+    // The body of a 401 often quotes the key, which must stay out of the log.
+    if status == StatusCode::UNAUTHORIZED {
+        return ProviderError::Failed(format!("HTTP {status}: MODEL_API_KEY was rejected")).into();
+    }
     let body: Value = serde_json::from_slice(body).unwrap_or_default();
     // Gemini wraps the error body in an array.
     let details = &body.get(0).unwrap_or(&body)["error"];

@@ -93,6 +93,32 @@ async fn item_with_an_invalid_price_is_skipped() {
 }
 
 #[tokio::test]
+async fn item_without_a_currency_code_is_skipped() {
+    let items = ["", "US $", "usd"]
+        .map(|currency| build_item_with("price", json!({ "value": "1", "currency": currency })));
+
+    assert_eq!(parse_items(&items).await, []);
+}
+
+#[tokio::test]
+async fn item_that_postgresql_cannot_store_is_skipped() {
+    let items = [
+        build_item_with("itemId", json!("1".repeat(3000))),
+        build_item_with("itemId", json!("v1|\0|0")),
+        build_item_with("itemWebUrl", json!("https://www.ebay.com/\0")),
+        build_item_with("image", json!({ "imageUrl": "\0" })),
+        build_item_with("leafCategoryIds", json!(["\0"])),
+    ];
+
+    assert_eq!(parse_items(&items).await, []);
+}
+
+#[tokio::test]
+async fn items_beyond_the_requested_page_size_are_ignored() {
+    assert_eq!(parse_items(&vec![build_item(); 201]).await.len(), 200);
+}
+
+#[tokio::test]
 async fn auction_without_buy_it_now_is_skipped() {
     let item = build_item_with("buyingOptions", json!(["AUCTION"]));
 

@@ -11,12 +11,11 @@ pub use query::sanitize_query;
 use reqwest::{Client, Response, StatusCode};
 use secrecy::SecretString;
 use tokio::{sync::Mutex, time::Instant};
-use url::Url;
 
 use self::{response::SearchResponse, token::TokenCache};
 use super::{Listing, MarketSource};
 use crate::{
-    config::{ConfigError, Environment},
+    config::{ConfigError, Environment, HttpUrl},
     providers::ProviderError,
 };
 
@@ -25,7 +24,7 @@ const MARKETPLACE_ID: &str = "EBAY_US";
 pub const STAMPS_CATEGORY_ID: &str = "260";
 const DEFAULT_BASE_URL: &str = "https://api.ebay.com";
 /// The largest page that the API returns.
-const PAGE_SIZE: &str = "200";
+const PAGE_SIZE: usize = 200;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(8);
 const RATE_LIMIT_SUSPENSION: Duration = Duration::from_secs(60);
 
@@ -59,8 +58,10 @@ impl EbayClient {
 
     pub fn from_environment(environment: &Environment) -> Result<Self, ConfigError> {
         environment.require_all(Self::REQUIRED_VARIABLES)?;
-        let base_url: Option<Url> = environment.parse_optional("EBAY_BASE_URL")?;
-        let base_url = base_url.as_ref().map_or(DEFAULT_BASE_URL, Url::as_str);
+        let base_url = environment.parse_optional("EBAY_BASE_URL")?;
+        let base_url = base_url
+            .as_ref()
+            .map_or(DEFAULT_BASE_URL, |HttpUrl(url)| url.as_str());
         Ok(Self::new(EbayConfig {
             base_url: base_url.trim_end_matches('/').to_owned(),
             client_id: environment.parse_required("EBAY_CLIENT_ID")?,
@@ -83,7 +84,7 @@ impl EbayClient {
             .query(&[
                 ("q", query),
                 ("category_ids", STAMPS_CATEGORY_ID),
-                ("limit", PAGE_SIZE),
+                ("limit", &PAGE_SIZE.to_string()),
             ])
             .header("X-EBAY-C-MARKETPLACE-ID", MARKETPLACE_ID)
             .bearer_auth(&token)

@@ -1,17 +1,17 @@
 //! The Browse API's search response. Its schema requires no field.
 
-use hmac::{Hmac, KeyInit, Mac};
-use rust_decimal::{Decimal, dec};
-use secrecy::{ExposeSecret, SecretString};
+use rust_decimal::Decimal;
+use secrecy::SecretString;
 use serde::Deserialize;
 use serde_json::Value;
-use sha2::Sha256;
 
-use crate::providers::{ProviderError, market_source::Listing};
+use super::PAGE_SIZE;
+use crate::{
+    hashing::hash_text,
+    providers::{ProviderError, market_source::Listing},
+};
 
-/// Keeps sums of prices far from decimal overflow.
-const MAX_PRICE: Decimal = dec!(1_000_000_000);
-const SELLER_KEY_BYTES: usize = 8;
+const SELLER_KEY_LENGTH: usize = 16;
 
 #[derive(Default, Deserialize)]
 #[serde(default, rename_all = "camelCase")]
@@ -89,10 +89,12 @@ impl SearchResponse {
         let items = self
             .item_summaries
             .into_iter()
+            .take(PAGE_SIZE)
             .filter_map(|item| serde_json::from_value::<ItemSummary>(item).ok());
         Ok(items
             .filter(ItemSummary::has_asking_price)
             .map(|item| item.into_listing(seller_secret))
+            .filter(Listing::is_valid)
             .collect())
     }
 }
@@ -100,11 +102,9 @@ impl SearchResponse {
 impl ItemSummary {
     /// The price of an auction without Buy It Now is a bid.
     fn has_asking_price(&self) -> bool {
-        let is_fixed_price = self
-            .buying_options
+        self.buying_options
             .as_ref()
-            .is_none_or(|options| options.iter().any(|option| option == "FIXED_PRICE"));
-        is_fixed_price && self.price.value > Decimal::ZERO && self.price.value <= MAX_PRICE
+            .is_none_or(|options| options.iter().any(|option| option == "FIXED_PRICE"))
     }
 
     fn into_listing(self, seller_secret: &SecretString) -> Listing {
@@ -124,9 +124,5 @@ impl ItemSummary {
 }
 
 fn derive_seller_key(username: &str, secret: &SecretString) -> String {
-    let hash = Hmac::<Sha256>::new_from_slice(secret.expose_secret().as_bytes())
-        .expect("HMAC accepts a key of any length")
-        .chain_update(username)
-        .finalize();
-    hex::encode(&hash.into_bytes()[..SELLER_KEY_BYTES])
+    hash_text(secret, username)[..SELLER_KEY_LENGTH].to_owned()
 }
