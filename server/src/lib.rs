@@ -17,6 +17,7 @@ pub mod items;
 pub mod jobs;
 pub mod logging;
 mod money;
+pub mod openapi;
 pub mod providers;
 mod quota;
 pub mod routes;

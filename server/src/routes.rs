@@ -1,24 +1,17 @@
-//! The route table and the OpenAPI document generated from it.
+//! The route table.
 
-use actix_web::{App, HttpRequest, HttpResponse, error::JsonPayloadError, web};
-use utoipa::{
-    OpenApi,
-    openapi::{
-        self, Content, Ref, ResponseBuilder,
-        security::{Http, HttpAuthScheme, SecurityScheme},
-    },
-};
-use utoipa_actix_web::{AppExt, service_config::ServiceConfig};
+use actix_web::{HttpRequest, HttpResponse, error::JsonPayloadError, web};
+use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::{
     account, auth, chat, collection,
-    error::{ApiError, ErrorCode, ErrorResponse},
-    events, exchange_rates, health, image_store, items, scans, subscriptions, valuation,
+    error::{ApiError, ErrorCode},
+    events, exchange_rates, health, items, scans, subscriptions, valuation,
 };
 
 const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
 
-fn register_handlers(config: &mut ServiceConfig) {
+pub(crate) fn register_handlers(config: &mut ServiceConfig) {
     config
         .configure(auth::configure_routes)
         .configure(account::configure_routes)
@@ -70,53 +63,4 @@ async fn reject_unknown_route(request: HttpRequest) -> Result<HttpResponse, ApiE
         "route",
         format!("{} {}", request.method(), request.path()),
     ))
-}
-
-#[derive(OpenApi)]
-#[openapi(
-    info(title = "Perfora API", description = "Amounts of money are decimal strings."),
-    security(("session" = [])),
-    // Types that occur in no request or response body of a handler.
-    components(schemas(ErrorResponse, events::Event, image_store::ImageSize, collection::HistoryRange))
-)]
-struct ApiDocument;
-
-pub fn build_openapi_document() -> openapi::OpenApi {
-    let (_, mut document) = App::new()
-        .into_utoipa_app()
-        .openapi(ApiDocument::openapi())
-        .configure(register_handlers)
-        .split_for_parts();
-    document.info.license = None;
-    document
-        .components
-        .get_or_insert_default()
-        .add_security_scheme(
-            "session",
-            SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
-        );
-
-    let error_response = ResponseBuilder::new()
-        .description("Failure, identified by `code`")
-        .content(
-            "application/json",
-            Content::new(Some(Ref::from_schema_name("ErrorResponse"))),
-        )
-        .build();
-    for path in document.paths.paths.values_mut() {
-        let operations = [
-            &mut path.get,
-            &mut path.post,
-            &mut path.put,
-            &mut path.patch,
-            &mut path.delete,
-        ];
-        for operation in operations.into_iter().flatten() {
-            operation
-                .responses
-                .responses
-                .insert("default".to_owned(), error_response.clone().into());
-        }
-    }
-    document
 }

@@ -19,7 +19,10 @@ pub async fn request_magic_code(
     request: Json<MagicCodeRequest>,
 ) -> Result<HttpResponse, ApiError> {
     let email = magic_code::parse_email(&request.email)?;
-    magic_code::send_code(&state, &email, &get_client_network(&http_request)).await?;
+    let client_network = get_client_network(&http_request);
+    // In its own task, a mailed code is stored even if the connection drops.
+    tokio::spawn(async move { magic_code::send_code(&state, &email, &client_network).await })
+        .await??;
     Ok(HttpResponse::NoContent().finish())
 }
 

@@ -1,6 +1,6 @@
 //! These tests iterate over the OpenAPI document, so they cover each new route.
 
-use perfora_server::{error::ErrorCode, routes::build_openapi_document};
+use perfora_server::{error::ErrorCode, openapi::build_openapi_document};
 use regex::{Captures, Regex};
 use reqwest::Method;
 use serde_json::{Value, json};

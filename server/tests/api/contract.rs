@@ -1,4 +1,4 @@
-use perfora_server::{error::ErrorCode, routes::build_openapi_document};
+use perfora_server::{error::ErrorCode, openapi::build_openapi_document};
 use serde_json::{Value, json};
 
 use crate::support::{TestApp, start_app_with_item};

@@ -1,3 +1,4 @@
+use serde_json::Value;
 use tokio::{io::AsyncWriteExt, net::TcpStream};
 
 use super::{TestApp, TestClient};
@@ -5,6 +6,15 @@ use super::{TestApp, TestClient};
 pub struct RawBody {
     pub content_type: &'static str,
     pub bytes: Vec<u8>,
+}
+
+impl From<Value> for RawBody {
+    fn from(json: Value) -> Self {
+        Self {
+            content_type: "application/json",
+            bytes: json.to_string().into_bytes(),
+        }
+    }
 }
 
 /// Dropping the stream resets the connection. The server cancels a handler on a reset, but not on
