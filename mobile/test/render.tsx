@@ -58,7 +58,7 @@ function SignedInNavigator({ wrapper: Wrapper }) {
   );
 }
 
-function createRouteContext(routes: Record<string, ComponentType>) {
+export function createRouteContext(routes: Record<string, ComponentType>) {
   const modules = Object.fromEntries(
     Object.entries(routes).map(([name, component]) => [`./${name}.tsx`, { default: component }]),
   );
