@@ -165,6 +165,11 @@ mod tests {
     }
 
     #[test]
+    fn another_issuers_number_is_not_suggested() {
+        assert_eq!(suggest_hint(&["Canada Scott 36 2c", "Canada #36 2c"]), None);
+    }
+
+    #[test]
     fn multiples_and_other_denominations_do_not_support_a_suggestion() {
         assert_eq!(
             suggest_hint(&["Scott 233 2c", "Scott 233 2c pair", "Scott 233 4c"]),

@@ -3,7 +3,7 @@
 use std::fmt;
 
 use super::agreement::Agreement;
-use super::vocabulary::catalogues::SCOTT;
+use super::vocabulary::catalogues::{GIBBONS, SCOTT};
 
 /// A stock number is unlikely to fall this close to the hint by chance.
 const MAX_NEIGHBOUR_DISTANCE: u32 = 15;
@@ -29,17 +29,8 @@ pub struct CatalogueNumber {
     pub prefix: String,
     pub number: u32,
     pub suffix: String,
-    /// Whether more numbers follow, as in `230-245` or `808, 809`.
-    pub starts_range: bool,
-}
-
-/// Whether `numbers` hold a range, a list, or two numbers of one named catalogue.
-pub fn names_several_stamps(numbers: &[CatalogueNumber]) -> bool {
-    numbers.iter().any(|first| {
-        let is_other_stamp =
-            |second: &CatalogueNumber| first.label == second.label && first.number != second.number;
-        first.starts_range || (first.has_named_catalogue() && numbers.iter().any(is_other_stamp))
-    })
+    /// The number that continues a range or list, as in `230-245` or `808, 809`.
+    pub next_number: Option<u32>,
 }
 
 impl CatalogueNumber {
@@ -51,15 +42,22 @@ impl CatalogueNumber {
         }
     }
 
+    /// Whether this may be one stamp. Gibbons gives each shade its own number, and a seller who
+    /// has not determined the shade cites both: `SG 43/44`.
+    pub fn is_shade_pair(&self) -> bool {
+        self.label == Label::Catalogue(GIBBONS) && self.next_number == Some(self.number + 1)
+    }
+
+    pub fn has_named_catalogue(&self) -> bool {
+        matches!(self.label, Label::Catalogue(_))
+    }
+
     /// Compares this hint with the `numbers` of a title, within the hint's catalogue only.
     pub fn compare_with(&self, numbers: &[Self]) -> Agreement {
-        if self.find_conflict(numbers).is_some() {
-            Agreement::Conflict
-        } else if self
-            .select_comparable(numbers)
-            .any(|number| self.is_same_number(number))
-        {
+        if self.is_among(numbers) {
             Agreement::Match
+        } else if self.find_conflict(numbers).is_some() {
+            Agreement::Conflict
         } else {
             Agreement::Unknown
         }
@@ -67,20 +65,22 @@ impl CatalogueNumber {
 
     /// Returns the number that a title gives in place of this hint.
     pub fn find_conflict<'title>(&self, numbers: &'title [Self]) -> Option<&'title Self> {
-        if self
-            .select_comparable(numbers)
-            .any(|number| self.is_same_number(number))
-        {
+        if self.is_among(numbers) {
             return None;
         }
         let is_scott = self.get_catalogue() == SCOTT;
         self.select_comparable(numbers)
             .find(|number| match number.label {
                 Label::Catalogue(_) => true,
-                Label::ImpliedScott => is_scott,
+                Label::ImpliedScott => is_scott || self.is_neighbour(number),
                 Label::ImpliedNational => !is_scott,
-                Label::Missing => is_scott && self.is_neighbour(number),
+                Label::Missing => self.is_neighbour(number),
             })
+    }
+
+    fn is_among(&self, numbers: &[Self]) -> bool {
+        self.select_comparable(numbers)
+            .any(|number| self.is_same_number(number))
     }
 
     /// Selects the numbers labelled with this hint's catalogue or, failing that, with none.
@@ -95,18 +95,24 @@ impl CatalogueNumber {
         })
     }
 
-    fn has_named_catalogue(&self) -> bool {
-        matches!(self.label, Label::Catalogue(_))
-    }
-
     fn is_same_number(&self, other: &Self) -> bool {
-        self.prefix == other.prefix && self.number == other.number && self.suffix == other.suffix
+        // Sellers spell out the section of a national catalogue: `Poste aérienne n°15` is PA15.
+        let is_prefix_omitted = other.label == Label::ImpliedNational && other.prefix.is_empty();
+        (self.prefix == other.prefix || is_prefix_omitted)
+            && (self.includes_number(other.number) || other.includes_number(self.number))
+            && self.suffix == other.suffix
     }
 
+    fn includes_number(&self, number: u32) -> bool {
+        self.number == number || (self.is_shade_pair() && self.next_number == Some(number))
+    }
+
+    /// Whether the unlabelled `other` is close enough to this hint to be from its catalogue.
     fn is_neighbour(&self, other: &Self) -> bool {
+        let may_be_scott = self.get_catalogue() == SCOTT && other.number >= MIN_UNLABELLED_NUMBER;
         self.prefix == other.prefix
             && self.number.abs_diff(other.number) <= MAX_NEIGHBOUR_DISTANCE
-            && (!other.prefix.is_empty() || other.number >= MIN_UNLABELLED_NUMBER)
+            && (!other.prefix.is_empty() || may_be_scott)
     }
 }
 

@@ -12,13 +12,14 @@ use super::text::{
     PatternMatch, SEPARATOR, compile_pattern, extract_matches, find_matches, normalize_text,
     split_row, split_words,
 };
-use super::vocabulary::catalogues::CATALOGUES;
+use super::vocabulary::catalogues::{CATALOGUES, NON_CATALOGUE_SUFFIXES};
 use super::years::{expand_range_end, is_year};
 
 /// The largest difference between two numbers that are read as a range or a list.
 const MAX_RANGE_LENGTH: u32 = 300;
 /// Longer numbers are stock numbers.
 const MAX_NUMBER: u32 = 9999;
+const MAX_ISSUER_WORD_COUNT: usize = 5;
 
 static CATALOGUE_NAMES: LazyLock<HashMap<&str, &str>> = LazyLock::new(|| {
     let rows = CATALOGUES.iter();
@@ -42,7 +43,7 @@ static LABELLED_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
 });
 
 static UNLABELLED_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
-    compile_pattern(r"\b(?<prefix>[a-z]{0,2})(?<number>[1-9]\d*)(?<suffix>[a-z]{1,2}\d?)?\b")
+    compile_pattern(r"\b(?<prefix>pa |[a-z]{0,2})(?<number>[1-9]\d*)(?<suffix>[a-z]{1,2}\d?)?\b")
 });
 
 static NEXT_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
@@ -62,7 +63,7 @@ pub fn extract_labelled_numbers(text: &mut String) -> Vec<CatalogueNumber> {
 /// Extracts the numbers left in `text` after every other kind of number has been removed.
 pub fn extract_unlabelled_numbers(text: &mut String) -> Vec<CatalogueNumber> {
     extract_matches(text, &UNLABELLED_NUMBER, SEPARATOR, |found| {
-        let label = if is_leading_number(found) {
+        let label = if is_issuer_or_empty(found.before) && starts_with_description(found.after) {
             Label::ImpliedScott
         } else {
             Label::Missing
@@ -71,7 +72,8 @@ pub fn extract_unlabelled_numbers(text: &mut String) -> Vec<CatalogueNumber> {
     })
 }
 
-/// Parses the first number of a catalogue hint such as `Scott C3a` or `231`.
+/// Parses the first number of a catalogue hint such as `Scott C3a` or `231`. The range of a whole
+/// set identifies no stamp and gives `None`.
 pub fn parse_hint(hint: &str) -> Option<CatalogueNumber> {
     let mut text = normalize_text(hint);
     let labelled_numbers = extract_labelled_numbers(&mut text);
@@ -79,6 +81,7 @@ pub fn parse_hint(hint: &str) -> Option<CatalogueNumber> {
         .into_iter()
         .chain(extract_unlabelled_numbers(&mut text))
         .next()
+        .filter(|number| number.next_number.is_none() || number.is_shade_pair())
 }
 
 fn read_label(found: &PatternMatch) -> Option<Label> {
@@ -95,20 +98,20 @@ fn read_label(found: &PatternMatch) -> Option<Label> {
     }
 }
 
-/// Whether only the issuer precedes the number, and a description of the stamp follows it.
-fn is_leading_number(found: &PatternMatch) -> bool {
-    let preceding_words: Vec<&str> = split_words(found.before)
+fn is_issuer_or_empty(text: &str) -> bool {
+    let words: Vec<&str> = split_words(text)
         .filter(|word| !word.starts_with("stamp"))
+        .take(MAX_ISSUER_WORD_COUNT + 1)
         .collect();
-    let is_first = found.before.is_empty()
-        || find_meaning(&preceding_words.join(" ")) == Some(Meaning::Issuer);
-    let next_meaning = split_words(found.after).next().and_then(find_meaning);
-    let is_described = found
-        .after
-        .trim_start_matches([' ', ',', '-'])
+    text.is_empty() || find_meaning(&words.join(" ")) == Some(Meaning::Issuer)
+}
+
+/// Whether `text` starts with a colon, a denomination, a condition or a grade.
+fn starts_with_description(text: &str) -> bool {
+    let first_meaning = split_words(text).next().and_then(find_meaning);
+    text.trim_start_matches([' ', ',', '-'])
         .starts_with([':', '¤'])
-        || matches!(next_meaning, Some(Meaning::Condition(_) | Meaning::Grade));
-    is_first && is_described
+        || matches!(first_meaning, Some(Meaning::Condition(_) | Meaning::Grade))
 }
 
 fn parse_number(found: &PatternMatch, label: Label) -> Option<CatalogueNumber> {
@@ -118,9 +121,15 @@ fn parse_number(found: &PatternMatch, label: Label) -> Option<CatalogueNumber> {
         .ok()
         .filter(|number| *number <= MAX_NUMBER)?;
     let suffix = found.get_group("suffix");
-    let starts_range = (!suffix.is_empty() && SUFFIX_RANGE.is_match(found.after))
-        || read_next_number(number, found.after)
-            .is_some_and(|next| next > number && next - number <= MAX_RANGE_LENGTH);
+    if NON_CATALOGUE_SUFFIXES.contains(&suffix) {
+        return None;
+    }
+    let next_number = if !suffix.is_empty() && SUFFIX_RANGE.is_match(found.after) {
+        Some(number)
+    } else {
+        read_next_number(number, found.after)
+            .filter(|next| *next > number && next - number <= MAX_RANGE_LENGTH)
+    };
     Some(CatalogueNumber {
         label,
         prefix: found
@@ -129,7 +138,7 @@ fn parse_number(found: &PatternMatch, label: Label) -> Option<CatalogueNumber> {
             .to_uppercase(),
         number,
         suffix: suffix.to_owned(),
-        starts_range,
+        next_number,
     })
 }
 

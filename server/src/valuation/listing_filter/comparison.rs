@@ -4,11 +4,11 @@ use super::agreement::{Agreement, compare_values};
 use super::catalogue::CatalogueNumber;
 use super::catalogue_parser::parse_hint;
 use super::denomination_comparison::TargetDenomination;
+use super::issuer::{find_issuer_names, has_other_issuer};
 use super::terms::{Meaning, Term, Variety};
-use super::text::{find_synonyms, normalize_text, row_contains, split_row, split_words};
+use super::text::{find_synonyms, normalize_text, row_contains, split_words};
 use super::title::{ParsedTitle, parse_title};
 use super::vocabulary::colours::COLOUR_FAMILIES;
-use super::vocabulary::issuers::{ISSUERS, SINGLE_NAME_ISSUERS};
 use crate::stamps::StampDetails;
 
 /// Catalogues disagree by a year on some issues.
@@ -18,35 +18,36 @@ const FIRST_PERFORATED_ONLY_YEAR: i32 = 1880;
 const MIN_ISSUE_WORD_LENGTH: usize = 4;
 const GENERIC_ISSUE_WORDS: &str = "issue, series, stamp, stamps, postage, definitive, definitives, commemorative, anniversary, with, from";
 
+pub struct Comparison {
+    pub is_different_stamp: bool,
+    /// Whether the title names the catalogue number, or the denomination with the year or issue.
+    pub identifies_stamp: bool,
+    pub has_same_issuer_and_denomination: bool,
+}
+
 /// The stamp's details in the parser's terms, prepared once for all listings.
 pub struct TargetStamp {
     pub catalogue_hint: Option<CatalogueNumber>,
     denomination: TargetDenomination,
     year: Option<i32>,
-    /// Numbers that a title of this stamp may show as a year, its catalogue number included.
+    /// The stamp's year and any in the name of its issue.
     accepted_years: Vec<u32>,
     issuer_names: Vec<&'static str>,
     accepted_colours: Vec<&'static str>,
     country_words: Vec<String>,
+    denomination_words: Vec<String>,
     issue_words: Vec<String>,
     issue_terms: Vec<Term>,
 }
 
 impl TargetStamp {
     pub fn new(stamp: &StampDetails) -> Self {
-        let issue_name = stamp.issue_name.as_deref().unwrap_or_default();
-        let implied_variety = if stamp.denomination.contains(" on ") {
-            "surcharge"
-        } else {
-            ""
-        };
-        let issue = parse_title(&format!("{issue_name} {implied_variety}"));
+        let issue = parse_issue(stamp);
         let colour = parse_title(stamp.colour.as_deref().unwrap_or_default());
         let country = normalize_text(&stamp.country);
         let catalogue_hint = stamp.catalogue_hint.as_deref().and_then(parse_hint);
         let accepted_years = (stamp.year.map(i32::unsigned_abs).into_iter())
             .chain(issue.years.iter().map(|span| *span.start()))
-            .chain(catalogue_hint.as_ref().map(|hint| hint.number))
             .collect();
         Self {
             catalogue_hint,
@@ -56,9 +57,13 @@ impl TargetStamp {
             issuer_names: find_issuer_names(&country),
             accepted_colours: colour
                 .list_phrases(Meaning::Colour)
+                .chain(issue.list_phrases(Meaning::Colour))
                 .flat_map(|name| find_synonyms(COLOUR_FAMILIES, name))
                 .collect(),
             country_words: split_words(&country).map(str::to_owned).collect(),
+            denomination_words: split_words(&normalize_text(&stamp.denomination))
+                .map(str::to_owned)
+                .collect(),
             issue_words: split_words(&issue.remaining_text)
                 .filter(|word| {
                     word.len() >= MIN_ISSUE_WORD_LENGTH && !row_contains(GENERIC_ISSUE_WORDS, word)
@@ -76,43 +81,58 @@ impl TargetStamp {
             && self.issue_terms.contains(term)
     }
 
-    pub fn is_different_stamp(&self, title: &ParsedTitle) -> bool {
-        let catalogue_agreement = self.compare_catalogue_number(title);
-        if self.has_other_issuer(title) || self.has_other_variety(title, catalogue_agreement) {
-            return true;
+    pub fn compare_with(&self, title: &ParsedTitle) -> Comparison {
+        let number = self.compare_catalogue_number(title);
+        let denomination = self.denomination.compare_with(title);
+        let has_other_issuer = has_other_issuer(title, &self.issuer_names);
+        Comparison {
+            is_different_stamp: has_other_issuer
+                || self.has_other_variety(title, number)
+                || self.has_conflict(title, number, denomination),
+            identifies_stamp: number == Agreement::Match
+                || self.is_described_by(title, denomination),
+            has_same_issuer_and_denomination: !has_other_issuer && denomination == Agreement::Match,
         }
-        match catalogue_agreement {
-            Agreement::Conflict => true,
-            // The hint is a guess, so its number does not outweigh another amount of the same unit.
-            Agreement::Match => {
-                self.compare_denomination(title) == Agreement::Conflict
-                    && title
-                        .denominations
-                        .iter()
-                        .any(|other| self.denomination.has_unit_of(other))
-            }
-            Agreement::Unknown => {
-                self.compare_denomination(title) == Agreement::Conflict
-                    || self.compare_year(title) == Agreement::Conflict
-                    || self.compare_colour(title) == Agreement::Conflict
-            }
-        }
-    }
-
-    /// Whether `title` names the catalogue number, or the denomination with the year or issue.
-    pub fn is_identified_by(&self, title: &ParsedTitle) -> bool {
-        self.compare_catalogue_number(title) == Agreement::Match
-            || (self.compare_denomination(title) == Agreement::Match
-                && (self.compare_year(title) == Agreement::Match
-                    || contains_any(title, &self.issue_words)))
     }
 
     pub fn shares_word_with(&self, title: &ParsedTitle) -> bool {
         contains_any(title, &self.issue_words) || contains_any(title, &self.country_words)
     }
 
-    pub fn compare_denomination(&self, title: &ParsedTitle) -> Agreement {
-        self.denomination.compare_with(&title.denominations)
+    fn has_conflict(
+        &self,
+        title: &ParsedTitle,
+        number: Agreement,
+        denomination: Agreement,
+    ) -> bool {
+        match number {
+            Agreement::Conflict => true,
+            // The hint is a guess, so its number does not outweigh another amount of the same unit.
+            Agreement::Match => {
+                denomination == Agreement::Conflict
+                    && title
+                        .denominations
+                        .iter()
+                        .any(|other| self.denomination.has_unit_of(other))
+            }
+            Agreement::Unknown => {
+                denomination == Agreement::Conflict
+                    || self.compare_year(title, YEAR_TOLERANCE) == Agreement::Conflict
+                    || self.compare_colour(title) == Agreement::Conflict
+            }
+        }
+    }
+
+    /// Whether `title` names the denomination with the issue or the exact year.
+    fn is_described_by(&self, title: &ParsedTitle, denomination: Agreement) -> bool {
+        if !self.denomination.has_amount() {
+            // Most stamps of a year share a denomination such as Forever, so the issue is required.
+            return contains_any(title, &self.denomination_words)
+                && contains_any(title, &self.issue_words);
+        }
+        denomination == Agreement::Match
+            && (self.compare_year(title, 0) == Agreement::Match
+                || contains_any(title, &self.issue_words))
     }
 
     fn compare_catalogue_number(&self, title: &ParsedTitle) -> Agreement {
@@ -123,15 +143,20 @@ impl TargetStamp {
             })
     }
 
-    fn compare_year(&self, title: &ParsedTitle) -> Agreement {
+    fn compare_year(&self, title: &ParsedTitle, tolerance: u32) -> Agreement {
         if self.year.is_none() {
             return Agreement::Unknown;
         }
+        let hint_number = self.catalogue_hint.as_ref().map(|hint| hint.number);
         compare_values(title.years.iter(), |span| {
-            let widened_span = span.start() - YEAR_TOLERANCE..=span.end() + YEAR_TOLERANCE;
-            self.accepted_years
-                .iter()
-                .any(|year| widened_span.contains(year))
+            // The parser reads the catalogue number in `US 1890 MNH` as a year.
+            let is_hint_number = hint_number.is_some_and(|number| *span == (number..=number));
+            let widened_span = span.start() - tolerance..=span.end() + tolerance;
+            is_hint_number
+                || self
+                    .accepted_years
+                    .iter()
+                    .any(|year| widened_span.contains(year))
         })
     }
 
@@ -142,18 +167,6 @@ impl TargetStamp {
         compare_values(title.list_phrases(Meaning::Colour), |colour| {
             self.accepted_colours.contains(&colour)
         })
-    }
-
-    /// Only an issuer that starts the title counts: a later one may be the stamp's subject.
-    fn has_other_issuer(&self, title: &ParsedTitle) -> bool {
-        let first_word = split_words(&title.remaining_text).next();
-        !self.issuer_names.is_empty()
-            && title
-                .list_phrases(Meaning::Issuer)
-                .any(|name| split_words(name).next() == first_word)
-            && !title
-                .list_phrases(Meaning::Issuer)
-                .any(|name| self.issuer_names.contains(&name))
     }
 
     fn has_other_variety(&self, title: &ParsedTitle, catalogue_agreement: Agreement) -> bool {
@@ -176,19 +189,16 @@ impl TargetStamp {
     }
 }
 
-fn contains_any(title: &ParsedTitle, words: &[String]) -> bool {
-    split_words(&title.remaining_text).any(|word| words.iter().any(|other| other == word))
+/// A denomination such as `2c on 3c` makes the issue a surcharge, whatever its name.
+fn parse_issue(stamp: &StampDetails) -> ParsedTitle {
+    let issue_name = stamp.issue_name.as_deref().unwrap_or_default();
+    if stamp.denomination.contains(" on ") {
+        parse_title(&format!("{issue_name} surcharge"))
+    } else {
+        parse_title(issue_name)
+    }
 }
 
-/// Returns no names for an issuer outside the vocabulary.
-fn find_issuer_names(country: &str) -> Vec<&'static str> {
-    let own_row = ISSUERS
-        .iter()
-        .find(|row| split_row(row).next() == Some(country));
-    let mut names = own_row.map_or_else(
-        || find_synonyms(ISSUERS, country),
-        |row| split_row(row).collect(),
-    );
-    names.extend(split_row(SINGLE_NAME_ISSUERS).filter(|name| *name == country));
-    names
+fn contains_any(title: &ParsedTitle, words: &[String]) -> bool {
+    split_words(&title.remaining_text).any(|word| words.iter().any(|other| other == word))
 }

@@ -5,7 +5,10 @@ use rust_decimal::Decimal;
 use super::agreement::{Agreement, compare_values};
 use super::denomination::{Denomination, parse_denomination};
 use super::text::{find_synonyms, normalize_text, row_contains, split_row};
+use super::title::ParsedTitle;
 use super::vocabulary::units::{PRICE_UNITS, UNITS};
+
+const FIRST_DECIMAL_PENNY_YEAR: u32 = 1971;
 
 pub struct TargetDenomination {
     /// `None` for a stamp without a figure, such as Forever.
@@ -23,13 +26,21 @@ impl TargetDenomination {
         }
     }
 
-    pub fn compare_with(&self, others: &[Denomination]) -> Agreement {
+    pub fn has_amount(&self) -> bool {
+        self.denomination.is_some()
+    }
+
+    pub fn compare_with(&self, title: &ParsedTitle) -> Agreement {
         let Some(denomination) = self.denomination else {
             return Agreement::Unknown;
         };
-        let face_values = others.iter().filter(|other| !self.is_price(other));
+        let face_values = title
+            .denominations
+            .iter()
+            .filter(|other| !self.is_price(other));
         compare_values(face_values, |other| {
-            let is_same_unit = self.has_unit_of(other);
+            let is_same_unit = self.has_unit_of(other)
+                || (is_old_pence(&denomination, title) && is_old_pence(other, title));
             let is_unit_missing = denomination.unit.is_none() || other.unit.is_none();
             (other.amount == denomination.amount && (is_same_unit || is_unit_missing))
                 || (!is_same_unit && is_same_in_hundredths(other.amount, denomination.amount))
@@ -48,6 +59,15 @@ impl TargetDenomination {
                 && !split_row(face_units).any(|unit| self.unit_spellings.contains(&unit))
         })
     }
+}
+
+/// Scott abbreviates the old penny as `p`, so `1p` is `1d` in a title with a pre-decimal year.
+fn is_old_pence(denomination: &Denomination, title: &ParsedTitle) -> bool {
+    matches!(denomination.unit, Some("d" | "p"))
+        && title
+            .years
+            .iter()
+            .any(|span| *span.end() < FIRST_DECIMAL_PENNY_YEAR)
 }
 
 /// `0,50 F` is `50c`.

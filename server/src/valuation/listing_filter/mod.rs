@@ -10,7 +10,9 @@ mod categories;
 mod comparison;
 mod denomination;
 mod denomination_comparison;
+mod issuer;
 mod noise;
+mod quantity;
 mod terms;
 #[cfg(test)]
 mod tests;
@@ -19,7 +21,6 @@ mod title;
 mod vocabulary;
 mod years;
 
-use self::agreement::Agreement;
 use self::categories::{CONDITION_CATEGORIES, EXCLUDED_CATEGORIES, find_category_value};
 use self::comparison::TargetStamp;
 use self::terms::Meaning;
@@ -36,7 +37,7 @@ pub struct Classification {
     pub condition: Condition,
     /// Whether the title names the catalogue number, or the denomination with the year or issue.
     pub identifies_stamp: bool,
-    /// Whether the listing is a single of the stamp's denomination, whatever its number.
+    /// Whether the listing is a single of the stamp's issuer and denomination, whatever its number.
     pub is_single_of_denomination: bool,
     /// The number that the title gives in place of the stamp's hint, such as `Scott 233`.
     pub conflicting_catalogue_number: Option<String>,
@@ -79,15 +80,16 @@ impl ListingFilter {
         title.terms.retain(|term| !self.stamp.is_subject_term(term));
         let condition = title.get_condition();
         let format_exclusion = find_format_exclusion(&title, condition);
+        let comparison = self.stamp.compare_with(&title);
         let is_different_stamp =
-            self.stamp.is_different_stamp(&title) || self.is_unrelated(&title, condition);
+            comparison.is_different_stamp || self.is_unrelated(&title, condition);
         Classification {
             exclusion_reason: format_exclusion
                 .or(is_different_stamp.then_some(ExclusionReason::DifferentStamp)),
             condition,
-            identifies_stamp: self.stamp.is_identified_by(&title),
+            identifies_stamp: comparison.identifies_stamp,
             is_single_of_denomination: format_exclusion.is_none()
-                && self.stamp.compare_denomination(&title) == Agreement::Match,
+                && comparison.has_same_issuer_and_denomination,
             conflicting_catalogue_number: self.format_conflicting_number(&title),
         }
     }

@@ -6,7 +6,7 @@ use std::sync::LazyLock;
 use regex::Regex;
 
 use super::text::{compile_pattern, split_row};
-use super::vocabulary::list_rows;
+use super::vocabulary::{german::COMPOUND_ENDINGS, list_rows};
 
 /// How many unknown words may separate a negation from its term: `no hidden faults`.
 const NEGATION_WORD_LIMIT: usize = 1;
@@ -97,8 +97,8 @@ static ENTRIES: LazyLock<HashMap<&str, Vec<Entry>>> = LazyLock::new(|| {
 /// Returns the meaning of `phrase` if the whole of it is in the vocabulary.
 pub fn find_meaning(phrase: &str) -> Option<Meaning> {
     let tokens = split_tokens(phrase);
-    let entry = find_longest_entry(&tokens)?;
-    (entry.tokens.len() == tokens.len()).then_some(entry.term.meaning)
+    let (term, token_count) = find_leading_term(&tokens)?;
+    (token_count == tokens.len()).then_some(term.meaning)
 }
 
 /// Returns the terms of normalized `text` that no negation or origin cancels.
@@ -108,40 +108,25 @@ pub fn find_terms(text: &str) -> Vec<Term> {
     let mut scope: Option<Scope> = None;
     let mut index = 0;
     while index < tokens.len() {
-        let Some(Entry {
-            tokens: phrase_tokens,
-            term,
-        }) = find_longest_entry(&tokens[index..])
-        else {
+        let Some((term, token_count)) = find_leading_term(&tokens[index..]) else {
             scope = scope.and_then(|scope| scope.skip_token(tokens[index]));
             index += 1;
             continue;
         };
-        index += phrase_tokens.len();
+        index += token_count;
         match (term.meaning, scope) {
-            (Meaning::Negation, _) => {
-                scope = Some(Scope {
-                    opener: Meaning::Negation,
-                    words_left: NEGATION_WORD_LIMIT,
-                })
-            }
-            (Meaning::Origin, _) => {
-                scope = Some(Scope {
-                    opener: Meaning::Origin,
-                    words_left: ORIGIN_WORD_LIMIT,
-                })
-            }
+            (Meaning::Negation, _) => scope = Some(Scope::new(term.meaning, NEGATION_WORD_LIMIT)),
+            (Meaning::Origin, _) => scope = Some(Scope::new(term.meaning, ORIGIN_WORD_LIMIT)),
             (Meaning::Conjunction, _) => {}
+            // The colour of `red cancel` is not the stamp's.
+            (Meaning::Colour, _) if starts_with_postmark(&tokens[index..]) => {}
             // Only a list continues the scope: `no thins or tears`.
             (meaning, Some(open_scope)) if open_scope.cancels(meaning) => {
-                scope = Some(Scope {
-                    words_left: 0,
-                    ..open_scope
-                })
+                scope = Some(Scope::new(open_scope.opener, 0));
             }
             _ => {
                 scope = scope.and_then(|scope| scope.skip_token(term.phrase));
-                terms.push(*term);
+                terms.push(term);
             }
         }
     }
@@ -156,9 +141,16 @@ struct Scope {
 }
 
 impl Scope {
+    fn new(opener: Meaning, words_left: usize) -> Self {
+        Self { opener, words_left }
+    }
+
     fn cancels(self, meaning: Meaning) -> bool {
         match meaning {
-            Meaning::Multiple | Meaning::Group | Meaning::PossibleLot => true,
+            Meaning::Multiple
+            | Meaning::Group
+            | Meaning::PossibleLot
+            | Meaning::PossibleMerchandise => true,
             Meaning::Condition(ConditionTerm::Damage | ConditionTerm::Postmark)
             | Meaning::Variety(_)
             | Meaning::NotGenuine
@@ -177,9 +169,24 @@ fn split_tokens(text: &str) -> Vec<&str> {
     TOKEN.find_iter(text).map(|token| token.as_str()).collect()
 }
 
-fn find_longest_entry(tokens: &[&str]) -> Option<&'static Entry> {
-    let alternatives = ENTRIES.get(*tokens.first()?)?;
-    alternatives
+/// Returns the longest term that starts `tokens`, with its token count.
+fn find_leading_term(tokens: &[&str]) -> Option<(Term, usize)> {
+    let first_token = *tokens.first()?;
+    let mut alternatives = ENTRIES.get(first_token).into_iter().flatten();
+    match alternatives.find(|entry| tokens.starts_with(&entry.tokens)) {
+        Some(entry) => Some((entry.term, entry.tokens.len())),
+        None => Some((find_compound_term(first_token)?, 1)),
+    }
+}
+
+fn find_compound_term(word: &str) -> Option<Term> {
+    COMPOUND_ENDINGS
         .iter()
-        .find(|entry| tokens.starts_with(&entry.tokens))
+        .find(|(ending, _)| word.ends_with(ending))
+        .map(|&(phrase, meaning)| Term { phrase, meaning })
+}
+
+fn starts_with_postmark(tokens: &[&str]) -> bool {
+    find_leading_term(tokens)
+        .is_some_and(|(term, _)| term.meaning == Meaning::Condition(ConditionTerm::Postmark))
 }

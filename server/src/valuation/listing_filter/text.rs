@@ -35,14 +35,22 @@ pub fn compile_pattern(pattern: &str) -> Regex {
 
 /// Folds case, accents, dashes and whitespace, and spells `2½¢` as `2 1/2c`.
 pub fn normalize_text(text: &str) -> String {
+    let folded_text = if text.is_ascii() {
+        text.to_ascii_lowercase()
+    } else {
+        fold_characters(text).to_lowercase()
+    };
+    let words: Vec<&str> = folded_text.split_whitespace().collect();
+    words.join(" ")
+}
+
+fn fold_characters(text: &str) -> String {
     // Compatibility decomposition alone would join the digits of `2½` into `21⁄2`.
-    let spaced_text = text
-        .replace('½', " ½")
+    text.replace('½', " ½")
         .replace('¼', " ¼")
-        .replace('¾', " ¾");
-    let folded_text: String = spaced_text
+        .replace('¾', " ¾")
         .nfkd()
-        .filter(|character| !is_combining_mark(*character))
+        .filter(|character| character.is_ascii() || !is_combining_mark(*character))
         .map(|character| match character {
             '¢' => 'c',
             'ø' | 'Ø' => 'o',
@@ -51,9 +59,7 @@ pub fn normalize_text(text: &str) -> String {
             '‐' | '–' | '—' | '−' => '-',
             other => other,
         })
-        .collect();
-    let words: Vec<&str> = folded_text.split_whitespace().collect();
-    words.join(" ").to_lowercase()
+        .collect()
 }
 
 pub fn find_matches<'text>(

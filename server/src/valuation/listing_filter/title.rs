@@ -5,40 +5,18 @@ use std::sync::LazyLock;
 
 use regex::Regex;
 
-use super::catalogue::{CatalogueNumber, Label, names_several_stamps};
+use super::catalogue::{CatalogueNumber, Label};
 use super::catalogue_parser::{extract_labelled_numbers, extract_unlabelled_numbers};
 use super::denomination::{Denomination, extract_denominations};
-use super::noise::{COUNT_NOUNS, remove_full_dates, remove_noise};
-use super::terms::{ConditionTerm, Meaning, Term, find_terms};
-use super::text::{
-    SEPARATOR, compile_pattern, extract_matches, normalize_text, row_contains, split_words,
+use super::noise::{remove_full_dates, remove_noise};
+use super::quantity::{
+    extract_quantities, has_leading_count, lists_catalogue_numbers, lists_denominations,
 };
-use super::vocabulary::formats::{GERMAN_ABBREVIATIONS, GERMAN_WORDS};
+use super::terms::{ConditionTerm, Meaning, Term, find_terms};
+use super::text::{compile_pattern, normalize_text, row_contains, split_words};
+use super::vocabulary::german::{GERMAN_ABBREVIATIONS, GERMAN_WORDS};
 use super::years::extract_years;
 use crate::stamps::Condition;
-
-static QUANTITY: LazyLock<Regex> = LazyLock::new(|| {
-    let patterns = [
-        // `x10`, `qty 10`, `lot of 1`, `blk4`. A leading `X3` is a catalogue number.
-        r"(?:[ (\[]x ?|\bqty[ .:]*|\b(?:lot of |set of |block|blk|pb|strip|pane))\d{1,3}\b",
-        // `10x`, `5v`, `6 stamps`
-        &format!(r"\b\d{{1,3}}(?: ?x|v|\+? (?:{COUNT_NOUNS}))\b"),
-        // A leading `(4)`
-        r"^\(\d\d?\)",
-    ];
-    compile_pattern(&patterns.join("|"))
-});
-
-/// `Ten unused vintage stamps`: a leading count with a plural later in the title.
-static LEADING_COUNT: LazyLock<Regex> = LazyLock::new(|| {
-    compile_pattern(
-        r"^(?:[2-9]|[1-9]\d|100|two|three|four|five|six|eight|ten|twenty) (?u:.*)\bstamps\b",
-    )
-});
-
-/// `1c-10c` or `1c, 2c & 3c`, after the denominations have been replaced by their placeholder.
-static DENOMINATION_LIST: LazyLock<Regex> =
-    LazyLock::new(|| compile_pattern(r"¤ +(?:-|,|&|and|to|thru|¤) +¤"));
 
 /// `Galveston, TX`: where a cover was posted.
 static US_TOWN: LazyLock<Regex> = LazyLock::new(|| {
@@ -73,7 +51,7 @@ pub fn parse_title(title: &str) -> ParsedTitle {
     let mut catalogue_numbers = extract_labelled_numbers(&mut text);
     let denominations = extract_denominations(&mut text);
     let years = extract_years(&mut text);
-    let has_leading_count = LEADING_COUNT.is_match(&text);
+    let has_leading_count = has_leading_count(&text);
     let quantities = extract_quantities(&mut text);
     catalogue_numbers.extend(extract_unlabelled_numbers(&mut text));
     ParsedTitle {
@@ -81,9 +59,8 @@ pub fn parse_title(title: &str) -> ParsedTitle {
         counts_several_stamps: is_booklet
             || has_leading_count
             || quantities.iter().any(|quantity| *quantity > 1)
-            || names_several_stamps(&catalogue_numbers)
-            || (denominations.windows(2).any(|pair| pair[0] != pair[1])
-                && DENOMINATION_LIST.is_match(&text)),
+            || lists_catalogue_numbers(&catalogue_numbers, &denominations)
+            || lists_denominations(&text, &denominations),
         has_mailing_place_or_date: has_full_date || US_TOWN.is_match(title),
         terms: find_terms(&text)
             .into_iter()
@@ -94,16 +71,6 @@ pub fn parse_title(title: &str) -> ParsedTitle {
         years,
         remaining_text: text,
     }
-}
-
-fn extract_quantities(text: &mut String) -> Vec<u32> {
-    extract_matches(text, &QUANTITY, SEPARATOR, |found| {
-        found
-            .get_text()
-            .trim_matches(|character: char| !character.is_ascii_digit())
-            .parse()
-            .ok()
-    })
 }
 
 fn is_german(text: &str) -> bool {

@@ -14,7 +14,7 @@ const YEARS: RangeInclusive<u32> = 1840..=2040;
 const MAX_SERIES_YEAR_COUNT: u32 = 30;
 
 static YEAR_SPAN: LazyLock<Regex> =
-    LazyLock::new(|| compile_pattern(r"\b(?<first>\d{4})(?:[-/](?<last>\d{4}|\d\d?))?\b"));
+    LazyLock::new(|| compile_pattern(r"\b\d{4}(?:[-/](?:\d{4}|\d\d?))?\b"));
 
 pub fn is_year(number: u32) -> bool {
     YEARS.contains(&number)
@@ -27,7 +27,8 @@ pub fn extract_years(text: &mut String) -> Vec<RangeInclusive<u32>> {
 }
 
 fn parse_year_span(found: &PatternMatch) -> Option<RangeInclusive<u32>> {
-    let (first_digits, last_digits) = (found.get_group("first"), found.get_group("last"));
+    let text = found.get_text();
+    let (first_digits, last_digits) = text.split_once(['-', '/']).unwrap_or((text, ""));
     let first_year: u32 = first_digits.parse().ok()?;
     let last_year = expand_range_end(first_year, last_digits).unwrap_or(first_year);
     is_year(first_year).then_some(first_year..=last_year.max(first_year))

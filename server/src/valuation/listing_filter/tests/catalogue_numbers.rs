@@ -145,3 +145,70 @@ fn conflicting_number_is_reported_with_its_catalogue() {
         Some("Scott C3a")
     );
 }
+
+#[test]
+fn adjacent_gibbons_numbers_with_one_denomination_are_one_stamp() {
+    for hint in ["SG 43", "SG 44", "SG 43/44"] {
+        assert_comparable(
+            &build_stamp_with_hint("Great Britain", "1d", hint),
+            &["GB 1d red SG 43/44", "Penny Red SG43-4"],
+        );
+    }
+}
+
+#[test]
+fn adjacent_gibbons_numbers_without_a_denomination_are_a_set() {
+    assert_reason(
+        &build_stamp_with_hint("Great Britain", "1d", "SG 430"),
+        Some(ExclusionReason::MultipleStamps),
+        &["GB Wembley SG 430/1 MNH"],
+    );
+}
+
+#[test]
+fn hint_that_is_the_range_of_a_set_is_ignored() {
+    assert_comparable(
+        &build_stamp_with_hint("United States", "2c", "Scott 230-245"),
+        &["US Scott 231 2c used"],
+    );
+}
+
+#[test]
+fn national_number_may_omit_the_prefix_of_its_section() {
+    assert_comparable(
+        &build_stamp_with_hint("France", "50f", "Yvert PA 15"),
+        &["France Poste Aérienne n°15 neuf"],
+    );
+}
+
+#[test]
+fn unlabelled_number_of_the_same_section_is_a_different_stamp() {
+    assert_different(
+        &build_stamp_with_hint("France", "50f", "Yvert PA 15"),
+        &["France PA 14 50f neuf", "Timbre 50f PA14"],
+    );
+}
+
+#[test]
+fn number_before_mounted_mint_is_not_a_measurement() {
+    assert_different(
+        &build_stamp_with_hint("Great Britain", "6d", "SG 245"),
+        &["GB SG 249 MM"],
+    );
+}
+
+#[test]
+fn ordinal_is_not_a_catalogue_number() {
+    assert_comparable(&build_columbian(), &["US 400th used Columbian"]);
+}
+
+#[test]
+fn hint_that_resembles_a_year_matches_only_that_number() {
+    let stamp = StampDetails {
+        year: Some(1981),
+        ..build_stamp_with_hint("United States", "18c", "Scott 1890")
+    };
+
+    assert_comparable(&stamp, &["US 1890 18c MNH"]);
+    assert_different(&stamp, &["US 1891 18c MNH", "US 1890-93 18c MNH"]);
+}

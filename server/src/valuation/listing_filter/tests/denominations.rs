@@ -135,3 +135,30 @@ fn year_before_a_unit_name_is_not_an_amount() {
 fn units_match_without_their_diacritics() {
     assert_same_denomination("10 øre", &["10 ØRE", "10 öre", "10o"]);
 }
+
+#[test]
+fn p_with_a_predecimal_year_is_an_old_penny() {
+    assert_same_denomination("1d", &["Great Britain 1840 1p black"]);
+    assert_same_denomination("1p", &["GB 1840 1d black"]);
+}
+
+#[test]
+fn terms_of_sale_are_not_denominations() {
+    assert_comparable(
+        &build_columbian(),
+        &[
+            "US Columbian $1 shipping",
+            "US Columbian 99 cent start",
+            "US Columbian only $1.50",
+            "US Columbian 2c - $0.99",
+        ],
+    );
+}
+
+#[test]
+fn described_denominations_joined_by_and_are_multiple_stamps() {
+    assert_fragments(
+        Some(ExclusionReason::MultipleStamps),
+        &["violet and Flagship 3c green"],
+    );
+}

@@ -147,3 +147,44 @@ fn title_without_evidence_against_it_is_comparable() {
         &["US 1893 2c Columbian stamp used", "Columbian", "Old stamp"],
     );
 }
+
+#[test]
+fn adjacent_year_does_not_identify_the_stamp() {
+    assert!(!classify_columbian("US 1894 2c Washington").identifies_stamp);
+}
+
+#[test]
+fn forever_stamp_is_identified_by_its_issue_only() {
+    let filter = ListingFilter::new(&StampDetails {
+        year: Some(2019),
+        issue_name: Some("Marvin Gaye".into()),
+        ..build_stamp("United States", "Forever")
+    });
+
+    assert!(
+        filter
+            .classify_title("Marvin Gaye Forever")
+            .identifies_stamp
+    );
+    assert!(!filter.classify_title("US 2019 Forever").identifies_stamp);
+}
+
+#[test]
+fn colour_of_a_postmark_is_no_evidence() {
+    assert_fragments(None, &["green cancel", "green CDS"]);
+}
+
+#[test]
+fn colour_in_the_issue_name_is_compared() {
+    let stamp = StampDetails {
+        issue_name: Some("Penny Black".into()),
+        ..build_stamp("Great Britain", "1d")
+    };
+
+    assert_different(&stamp, &["GB Penny Red"]);
+}
+
+#[test]
+fn year_after_watermark_is_not_a_watermark_number() {
+    assert_different(&build_columbian(), &["US 2c no wmk 1916"]);
+}

@@ -7,6 +7,7 @@ mod marketplace_fields;
 mod multiple_stamps;
 mod not_genuine;
 mod properties;
+mod vocabulary;
 
 use super::{Classification, ListingFilter};
 use crate::stamps::StampDetails;

@@ -60,6 +60,8 @@ fn count_above_one_is_multiple_stamps() {
             "50 different",
             "6 stamps",
             "qty: 4",
+            "20pcs",
+            "3 val.",
         ],
     );
 }
@@ -196,5 +198,23 @@ fn corner_letters_after_a_plate_number_are_not_terms() {
     assert_comparable(
         &build_stamp("Great Britain", "1d"),
         &["GB 1d plate 6 PB used", "GB 1d Pl.1b (BF)"],
+    );
+}
+
+#[test]
+fn year_or_denomination_after_lot_is_not_a_stock_number() {
+    assert_reason(
+        &build_columbian(),
+        Some(MultipleStamps),
+        &["US stamp lot 1893 2c Columbian", "Lot 2c Columbian"],
+    );
+}
+
+#[test]
+fn issue_up_to_a_denomination_is_a_set() {
+    assert_reason(
+        &build_columbian(),
+        Some(MultipleStamps),
+        &["US 1893 Columbian to 2c"],
     );
 }

@@ -46,3 +46,13 @@ fn negated_or_figurative_forgery_term_is_comparable() {
         &["nice copy", "not a reprint", "proof-like impression"],
     );
 }
+
+#[test]
+fn gold_replica_is_not_genuine() {
+    assert_fragments(Some(NotGenuine), &["22kt gold", "gold plated"]);
+}
+
+#[test]
+fn album_as_the_origin_is_not_merchandise() {
+    assert_fragments(None, &["from an old album"]);
+}

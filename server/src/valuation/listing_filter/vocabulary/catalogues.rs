@@ -1,10 +1,11 @@
 pub const SCOTT: &str = "Scott";
+pub const GIBBONS: &str = "SG";
 
 /// Each catalogue's name and its spellings. A spelling precedes the shorter ones that start it.
 pub const CATALOGUES: &[(&str, &str)] = &[
     // Unitrade uses Scott's numbers.
     (SCOTT, "scott's, scotts, scott, scot, sct, sc, unitrade"),
-    ("SG", "stanley gibbons, gibbons, sg, s.g"),
+    (GIBBONS, "stanley gibbons, gibbons, sg, s.g"),
     ("Michel", "michel, mich, mi, m#"),
     (
         "Yvert",
@@ -12,7 +13,7 @@ pub const CATALOGUES: &[(&str, &str)] = &[
     ),
     ("Sassone", "sassone, sass, sas"),
     ("Edifil", "edifil, ed."),
-    ("Zumstein", "zumstein, zum"),
+    ("Zumstein", "zumstein, zum, zst, sbk"),
     ("Maury", "maury"),
     ("Dallay", "dallay"),
     ("Unificato", "unificato"),
@@ -26,3 +27,6 @@ pub const CATALOGUES: &[(&str, &str)] = &[
     ("COB", "cob, obp"),
     ("NVPH", "nvph"),
 ];
+
+/// Ordinals and carats, which resemble a catalogue number with a suffix: `1st`, `22kt`.
+pub const NON_CATALOGUE_SUFFIXES: &[&str] = &["st", "nd", "rd", "th", "kt"];

@@ -6,20 +6,21 @@ pub const CONDITIONS: &[(Meaning, &str)] = &[
         "mint, unused, un used, never used, not used, uncancelled, uncanceled, mnh, mnhog, muh, \
          nhm, umm, u/m, mh, m/h, m/m, mlh, mvlh, mhr, lmm, mhog, mog, mng, postfrisch, pfr, \
          ungebraucht, ungestempelt, neuf, neufs, nsc, nsg, nuovo, nuovi, nuova, nuevo, postfris, \
-         ongebruikt",
+         ongebruikt, uhm, vlmm, mognh, neuve",
     ),
     (
         Meaning::Condition(ConditionTerm::Gum),
         "nh, um, mm, lh, vlh, hh, hr, og, o.g, ognh, oglh, ogh, vfnh, ng, ngai, f h, vf h, xf h, \
          hinged, never hinged, not hinged, unhinged, mounted, unmounted, gum, no gum, \
-         without gum, falz, falzrest, falzspur, ohne falz, ohne gummi, charniere, \
-         sans charniere, sans gomme, gomma integra, linguellato, linguella, senza linguella, \
-         senza gomma, s.g, fijasellos, charnela, sin goma",
+         without gum, falzrest, falzspur, ohne falz, ohne gummi, charniere, sans charniere, \
+         sans gomme, gomma integra, linguellato, linguella, senza linguella, senza gomma, s.g, \
+         fijasellos, charnela, sin goma, ph, ogph, oghr, hinge",
     ),
     (
         Meaning::Condition(ConditionTerm::Used),
         "used, u, gu, fu, f/u, vfu, gestempelt, gest, gebraucht, oblitere, obliteres, obl, usato, \
-         usati, annullato, timbrato, usado, matasellado, gebruikt, gestempeld, ⊙",
+         usati, annullato, timbrato, usado, matasellado, gebruikt, gestempeld, ⊙, g/u, vgu, \
+         stamplat, stemplet, obliteree, usata",
     ),
     (
         Meaning::Condition(ConditionTerm::CancelledToOrder),
@@ -27,9 +28,10 @@ pub const CONDITIONS: &[(Meaning, &str)] = &[
     ),
     (
         Meaning::Condition(ConditionTerm::Postmark),
-        "cancel, cancels, cancelled, canceled, cancellation, canc, cxl, ccl, postmark, postmarked, \
-         pmk, cds, son, maltese cross, mx, first day cancel, on piece, on paper, off paper, \
-         stempel, sst, esst, briefstuck, cad, fragment, annullo, frammento, fragmento",
+        "cancel, cancels, cancelled, canceled, cancellation, canc, cxl, ccl, postmark, \
+         postmarked, pmk, cds, son, maltese cross, mx, first day cancel, on piece, on paper, \
+         off paper, sst, esst, briefstuck, cad, fragment, annullo, frammento, fragmento, duplex, \
+         grid, cork, matasello, matasellos, cachet a date, beau cachet",
     ),
     (
         Meaning::Condition(ConditionTerm::Damage),
@@ -39,10 +41,11 @@ pub const CONDITIONS: &[(Meaning, &str)] = &[
          tone spot, tone spots, short perf, short perfs, pulled perf, pulled perfs, missing perf, \
          missing perfs, clipped perfs, trimmed perfs, missing corner, rounded corner, \
          spacefiller, filler, repair, repaired, regummed, regum, rg, reperfed, reperforated, \
-         reperf, rp, mangel, dunne stelle, riss, knick, zahnfehler, stockfleckig, nachgummiert, \
-         ii wahl, defaut, defauts, defectueux, aminci, pli, dent courte, rousseurs, regomme, \
-         second choix, difettoso, difetti, assottigliato, strappo, piega, ruggine, rigommato, \
-         seconda scelta, defecto, adelgazado",
+         reperf, rp, dunne stelle, riss, knick, zahnfehler, stockfleckig, nachgummiert, ii wahl, \
+         defaut, defauts, defectueux, aminci, pli, dent courte, rousseurs, regomme, second choix, \
+         difettoso, difetti, assottigliato, strappo, piega, ruggine, rigommato, seconda scelta, \
+         defecto, adelgazado, toned, nibbed, nibbled, kurzer zahn, petit clair, leger clair, \
+         repariert, repare, riparato, reparado",
     ),
     (
         Meaning::Grade,
@@ -50,7 +53,7 @@ pub const CONDITIONS: &[(Meaning, &str)] = &[
     ),
     (
         Meaning::Neutral,
-        "fault free, thin paper, thin hard paper, stained glass, u boat, franklin mint, \
-         stamp, stamps, postage, airmail, briefmarke, timbre, francobollo, sello",
+        "fault free, thin paper, stained glass, u boat, franklin mint, stamp, stamps, postage, \
+         airmail, briefmarke, timbre, francobollo, sello, toned paper",
     ),
 ];

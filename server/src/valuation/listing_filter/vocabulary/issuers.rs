@@ -12,7 +12,7 @@ pub const ISSUERS: &[&str] = &[
     "austria, osterreich, autriche",
     "belgium, belgique, belgie, belgien",
     "ceylon, sri lanka",
-    "china, prc",
+    "china, prc, people's republic of china",
     "czechoslovakia, ceskoslovensko",
     "denmark, danmark",
     "finland, suomi",
@@ -37,7 +37,11 @@ pub const ISSUERS: &[&str] = &[
 ];
 
 /// Issuers that sellers list under one name.
-pub const SINGLE_NAME_ISSUERS: &str = "argentina, australia, bahamas, barbados, bermuda, brazil, bulgaria, canal zone, chile, \
-     colombia, cuba, cyprus, egypt, falkland islands, fiji, gibraltar, hong kong, iceland, india, \
-     israel, jamaica, liberia, liechtenstein, luxembourg, malta, mauritius, mexico, monaco, peru, \
-     philippines, portugal, romania, san marino, south africa, turkey, venezuela, yugoslavia";
+pub const SINGLE_NAME_ISSUERS: &str = "\
+    aden, antigua, argentina, ascension, australia, bahamas, barbados, basutoland, bechuanaland, \
+    bermuda, brazil, british guiana, bulgaria, canal zone, cayman islands, chile, colombia, \
+    cuba, cyprus, dominica, egypt, falkland islands, fiji, gambia, gibraltar, gold coast, \
+    grenada, hong kong, iceland, india, israel, jamaica, liberia, liechtenstein, luxembourg, \
+    malta, mauritius, mexico, monaco, montserrat, nigeria, northern rhodesia, nyasaland, peru, \
+    philippines, portugal, romania, san marino, seychelles, sierra leone, singapore, \
+    south africa, southern rhodesia, swaziland, turkey, venezuela, yugoslavia";

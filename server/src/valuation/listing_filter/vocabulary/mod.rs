@@ -1,10 +1,11 @@
 //! The words of listing titles. A row is a comma-separated list of phrases in lower case without
-//! accents; a space in a phrase also matches a hyphen.
+//! accents; a space in a phrase also matches a hyphen, and `¤` matches any denomination.
 
 pub mod catalogues;
 pub mod colours;
 mod conditions;
-pub mod formats;
+mod formats;
+pub mod german;
 pub mod issuers;
 pub mod units;
 

@@ -15,11 +15,11 @@ pub const UNITS: &[&str] = &[
     "g, gr, sgr, groschen, groszy, grana",
     "h, heller, haleru",
     "f, fr, frs, chf, franc, francs, franken",
-    "f, fil, fils, fen",
+    "f, fil, fils, fen, filler",
     "l, lira, lire, lepton, lepta, leu, lei, lev, leva",
     "p, pta, ptas, pts, peseta, pesetas, peso, pesos",
-    "p, pi, pia, piastre, piastres, pa, para, paras, pies, paisa",
-    "r, rs, real, reales, reis, rupee, rupees, rub, ruble, rubles, rouble, roubles",
+    "p, pi, pia, piastre, piastres, piaster, piasters, pa, para, paras, pies, paisa, paise",
+    "r, rs, real, reales, reis, rupee, rupees, rub, ruble, rubles, rouble, roubles, rubel",
     "k, kop, kopek, kopeks, kopeck, kopecks",
     "g, gld, gulden, guilder, fl",
     "e, esc, escudo, escudos, $",
@@ -31,11 +31,20 @@ pub const UNITS: &[&str] = &[
     "d, dr, drachma, drachmas, din, dinar",
     "ft, fo, forint",
     "c, cor, corona, corone",
-    "c, ca, candarin, candarins, cuartos",
+    "c, ca, candarin, candarins, cuartos, crazie",
+    "m, mil, mils, mills, millieme, milliemes, mon",
+    "p, pengo, pen, penni, pennia",
+    "a, aur, aurar, att, atts, avo, avos",
+    "ban, bani, baht, baj, bolivar, bolivares",
+    "s, soldi, sol, soles, satang, stotinki, sucre, sucres",
+    "r, rand, rial, rials, riyal, rupiah, rin",
+    "ch, chahi, chahis, shahi, cheun, chon",
+    "cr, cruzeiro, cruzeiros",
+    "w, won",
 ];
 
 /// Units that are also grades, conditions or words, and count only when attached to the amount.
-pub const AMBIGUOUS_LETTERS: &str = "a, e, f, g, h, l, m, o, r, s, y";
+pub const AMBIGUOUS_LETTERS: &str = "a, e, f, g, h, l, m, o, r, s, w, y";
 
 /// Sellers also quote prices with these symbols. Each is a face value only for a stamp in one of
 /// the units beside it.
