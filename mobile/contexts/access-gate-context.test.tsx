@@ -2,9 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui/button';
 import { useAccessGate } from '@/contexts/access-gate-context';
+import { useSession } from '@/contexts/session-context';
 import { retryScan } from '@/services/api/generated';
 import { apiMock, buildErrorBody, getRequestBodies } from '@/test/api-mock';
-import { buildAccount, buildSubscription } from '@/test/builders/account';
+import { buildAccount, buildSessionResponse, buildSubscription } from '@/test/builders/account';
 import { pressButton } from '@/test/press-button';
 import { getCurrentUrl, renderWithProviders } from '@/test/render';
 
@@ -109,6 +110,22 @@ it('asks for consent after the server answers consent_required', async () => {
   await pressButton('Identify');
 
   expect(await screen.findByText('Allow AI to help?')).toBeOnTheScreen();
+});
+
+it("denies a request of the previous session, without opening the next user's Paywall", async () => {
+  const onRender = jest.fn();
+  function Consumer() {
+    onRender({ ...useAccessGate(), ...useSession() });
+    return null;
+  }
+  await renderWithProviders(<Consumer />);
+  const [{ requestAccess, signIn, signOut }] = onRender.mock.lastCall;
+  await act(signOut);
+  await act(() => signIn(buildSessionResponse({ account: buildAccount({ id: 'other-user' }) })));
+
+  await act(() => void requestAccess({ needsConsent: true }).then(onResult));
+
+  await expectResult(false);
 });
 
 describe('with the consent sheet open', () => {

@@ -47,9 +47,13 @@ export function AccessGateProvider({ children }: { children: ReactNode }): React
 
   // Callers keep `requestAccess` across an `await`, so it reads the current value from a ref.
   const isOnline = useIsOnline();
-  const isOnlineRef = useRef(isOnline);
+  const canRequestRef = useRef(isOnline);
   useLayoutEffect(() => {
-    isOnlineRef.current = isOnline;
+    canRequestRef.current = isOnline;
+    // A toast's action can outlive the session, and must not run with the next user's.
+    return () => {
+      canRequestRef.current = false;
+    };
   }, [isOnline]);
 
   const requestAccess = useCallback(
@@ -57,7 +61,7 @@ export function AccessGateProvider({ children }: { children: ReactNode }): React
       const isSubscribed = (): boolean => isSubscriptionActive(getSession()?.subscription ?? null);
       const lacksConsent = (): boolean => needsConsent && !getSession()?.account.has_ai_consent;
 
-      if (!isOnlineRef.current || isPromptingRef.current) {
+      if (!canRequestRef.current || isPromptingRef.current) {
         return false;
       }
       isPromptingRef.current = true;

@@ -1,7 +1,9 @@
 import { SECURE_STORE_PREFIX } from '@/dev/storage-keys';
 
+import { createThread } from './support/chat';
 import { editNotes, listItems, openCollection } from './support/collection';
 import { expect, test } from './support/fixtures';
+import { stallRequests } from './support/network';
 import { getIdentifyButton, importPhotos } from './support/scanning';
 import { enterCode, getMailedCode, requestCode, signInWithCode } from './support/sign-in';
 import { callApi, createEmail } from './support/test-user';
@@ -84,6 +86,26 @@ test('an edit queued before the session was revoked is sent after the next sign-
   await signInWithCode(page, user.email);
 
   await expect.poll(() => listItems(user)).toMatchObject([{ notes: 'Blue album' }]);
+});
+
+test("the next account sees none of the previous account's cached data", async ({ page, user }) => {
+  await user.addItems({ count: 1 });
+  await createThread(user, 'Which album should I use?');
+  await openCollection(page);
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  await expect(page.getByText('Which album should I use?')).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await stallRequests(page, '/chat/threads');
+
+  await signInWithCode(page, createEmail());
+
+  await expect(page).toHaveURL('/scan');
+  await page.getByRole('tab', { name: 'Collection' }).click();
+  await expect(page.getByText('No stamps yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  await expect(page.getByLabel('Loading your conversations')).toBeVisible();
 });
 
 test('an unknown link leads back into the app', async ({ page }) => {

@@ -52,7 +52,7 @@ export function useChatComposer(thread: ThreadTarget): ChatComposer {
         offerRetryIfClosed(question);
       }
     } catch (cause) {
-      // After a sign-out, a retry would use the next user's session.
+      // These errors mean that the session has ended.
       if (!hasErrorCode(cause, 'cancelled', 'unauthorized')) offerRetryIfClosed(question);
     } finally {
       isSubmittingRef.current = false;

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { isAvailableAsync, signInAsync } from 'expo-apple-authentication';
 
 import { WelcomeScreen } from '@/screens/welcome-screen';
@@ -62,6 +62,11 @@ describe('email', () => {
 });
 
 describe('Apple', () => {
+  /** React Query notifies components in a zero-delay timer. */
+  function flushQueryUpdates() {
+    return act(() => new Promise((resolve) => setTimeout(resolve)));
+  }
+
   async function pressAppleButton() {
     await renderWelcome({ isAppleAvailable: true });
     await fireEvent.press(await screen.findByTestId('apple-sign-in-button'));
@@ -72,13 +77,15 @@ describe('Apple', () => {
     signInAsync.mockResolvedValue({ identityToken: 'identity-1', authorizationCode: 'code-1' });
   });
 
-  it('has no button where Apple sign-in is unavailable', async () => {
-    await renderWelcome();
+  it.each([true, false])(
+    'has a button only where it is available: %s',
+    async (isAppleAvailable) => {
+      await renderWelcome({ isAppleAvailable });
 
-    await expect(
-      screen.findByTestId('apple-sign-in-button', {}, { timeout: 200 }),
-    ).rejects.toThrow();
-  });
+      await flushQueryUpdates();
+      expect(screen.queryByTestId('apple-sign-in-button') !== null).toBe(isAppleAvailable);
+    },
+  );
 
   it("signs in with an identity token bound to the server's nonce", async () => {
     apiMock.onPost('/auth/apple').reply(200, buildSessionResponse());
@@ -97,8 +104,9 @@ describe('Apple', () => {
 
     await pressAppleButton();
 
-    await expect(screen.findByText(/Apple|cancelled/, {}, { timeout: 200 })).rejects.toThrow();
-    expect(signInAsync).toHaveBeenCalled();
+    await waitFor(() => expect(signInAsync).toHaveBeenCalled());
+    await flushQueryUpdates();
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('suggests email when the server rejects the token', async () => {

@@ -7,26 +7,26 @@ import { Touchable } from '@/components/ui/touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 import type { CameraSettings } from '@/hooks/use-camera-settings';
-import type { PhotoIntake } from '@/hooks/use-photo-intake';
+import type { PhotoInput } from '@/hooks/use-photo-input';
 
 const SHUTTER_SIZE = 78;
 
 interface CameraControlsProps {
   settings: CameraSettings;
-  intake: PhotoIntake;
+  photoInput: PhotoInput;
   isCameraReady: boolean;
   onShutterPress: () => void;
 }
 
 export function CameraControls({
   settings,
-  intake,
+  photoInput,
   isCameraReady,
   onShutterPress,
 }: CameraControlsProps): ReactElement {
   const styles = useStyles();
-  const isCapturing = intake.activeSource === 'camera';
-  const isImporting = intake.activeSource === 'library';
+  const isCapturing = photoInput.activeSource === 'camera';
+  const isImporting = photoInput.activeSource === 'library';
   return (
     <View style={styles.row}>
       <IconButton
@@ -36,7 +36,7 @@ export function CameraControls({
         size={sizes.button}
         iconSize={sizes.iconLarge}
         isLoading={isImporting}
-        onPress={intake.importPhotos}
+        onPress={photoInput.importPhotos}
       />
       <Touchable
         accessibilityLabel="Take photo"

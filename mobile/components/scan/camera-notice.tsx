@@ -8,7 +8,7 @@ import { StateView } from '@/components/ui/state-view';
 import { TextButton } from '@/components/ui/text-button';
 import { spacing } from '@/constants/theme';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
-import type { PhotoIntake } from '@/hooks/use-photo-intake';
+import type { PhotoInput } from '@/hooks/use-photo-input';
 
 interface CameraNoticeProps {
   icon: IconName;
@@ -17,12 +17,12 @@ interface CameraNoticeProps {
   tone?: 'error';
   action: Action;
   secondaryAction?: Action;
-  intake: PhotoIntake;
+  photoInput: PhotoInput;
 }
 
 /** Replaces the camera when it cannot run, and offers import instead. */
 export function CameraNotice({
-  intake,
+  photoInput,
   action,
   secondaryAction,
   ...stateProps
@@ -41,12 +41,12 @@ export function CameraNotice({
         <TextButton
           label="Import photos"
           icon="images-outline"
-          isLoading={intake.activeSource === 'library'}
-          onPress={intake.importPhotos}
+          isLoading={photoInput.activeSource === 'library'}
+          onPress={photoInput.importPhotos}
         />
       </View>
-      {intake.importProgress && (
-        <LabeledProgress label="Preparing photos" {...intake.importProgress} />
+      {photoInput.importProgress && (
+        <LabeledProgress label="Preparing photos" {...photoInput.importProgress} />
       )}
     </View>
   );

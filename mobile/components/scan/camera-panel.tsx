@@ -9,12 +9,12 @@ import { useServices } from '@/contexts/services-context';
 import type { CameraSettings } from '@/hooks/use-camera-settings';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useOnForeground } from '@/hooks/use-on-foreground';
-import { usePhotoIntake } from '@/hooks/use-photo-intake';
+import { usePhotoInput } from '@/hooks/use-photo-input';
 
 /** The live camera, or the reason why it cannot run. Import works in every state. */
 export function CameraPanel({ settings }: { settings: CameraSettings }): ReactElement {
   const { system } = useServices();
-  const intake = usePhotoIntake();
+  const photoInput = usePhotoInput();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [permission, requestPermission, refreshPermission] = useCameraPermissions();
@@ -28,7 +28,7 @@ export function CameraPanel({ settings }: { settings: CameraSettings }): ReactEl
         title="Use your camera"
         message="Perfora uses the camera to see a stamp and identify it. It only takes a photo when you press the shutter."
         action={{ label: 'Continue', onPress: requestPermission }}
-        intake={intake}
+        photoInput={photoInput}
       />
     );
   }
@@ -46,7 +46,7 @@ export function CameraPanel({ settings }: { settings: CameraSettings }): ReactEl
         message="Perfora needs the camera to photograph your stamps. Turn it on in Settings, or import photos instead."
         action={{ label: 'Open Settings', onPress: () => void system.openSettings() }}
         secondaryAction={permission.canAskAgain ? requestAction : undefined}
-        intake={intake}
+        photoInput={photoInput}
       />
     );
   }
@@ -58,7 +58,7 @@ export function CameraPanel({ settings }: { settings: CameraSettings }): ReactEl
         title="Camera unavailable"
         message="Another app may be using it. Try again, or import photos you already have."
         action={{ label: 'Try again', onPress: () => setHasMountError(false) }}
-        intake={intake}
+        photoInput={photoInput}
       />
     );
   }
@@ -66,7 +66,7 @@ export function CameraPanel({ settings }: { settings: CameraSettings }): ReactEl
     <LiveCamera
       isActive={permission !== null && isFocused && isForeground}
       settings={settings}
-      intake={intake}
+      photoInput={photoInput}
       onMountError={() => setHasMountError(true)}
     />
   );

@@ -15,7 +15,7 @@ import type { CameraSettings } from '@/hooks/use-camera-settings';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useLayoutSize } from '@/hooks/use-layout-size';
-import type { PhotoIntake } from '@/hooks/use-photo-intake';
+import type { PhotoInput } from '@/hooks/use-photo-input';
 import { toAbsoluteLayout } from '@/lib/geometry';
 import { calculateViewfinderLayout } from '@/lib/viewfinder-layout';
 
@@ -27,14 +27,14 @@ interface LiveCameraProps {
   /** The camera device is released while this is false. */
   isActive: boolean;
   settings: CameraSettings;
-  intake: PhotoIntake;
+  photoInput: PhotoInput;
   onMountError: () => void;
 }
 
 export function LiveCamera({
   isActive,
   settings,
-  intake,
+  photoInput,
   onMountError,
 }: LiveCameraProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
@@ -55,7 +55,7 @@ export function LiveCamera({
     .onChange(({ scaleChange }) => settings.scaleZoom(scaleChange));
 
   function handleShutterPress(): void {
-    if (cameraRef.current) void intake.capturePhoto(cameraRef.current, guideRatio);
+    if (cameraRef.current) void photoInput.capturePhoto(cameraRef.current, guideRatio);
   }
 
   return (
@@ -89,8 +89,8 @@ export function LiveCamera({
         )}
       </PhotoSurface>
       <View style={!isHintCompact && styles.spaciousHint}>
-        {intake.importProgress ? (
-          <LabeledProgress label="Preparing photos" {...intake.importProgress} />
+        {photoInput.importProgress ? (
+          <LabeledProgress label="Preparing photos" {...photoInput.importProgress} />
         ) : (
           <Text variant={isHintCompact ? 'caption' : 'body'} color="textSecondary" align="center">
             {/* With large text, both hints would take half of the viewfinder's height. */}
@@ -100,7 +100,7 @@ export function LiveCamera({
       </View>
       <CameraControls
         settings={settings}
-        intake={intake}
+        photoInput={photoInput}
         isCameraReady={isCameraReady}
         onShutterPress={handleShutterPress}
       />

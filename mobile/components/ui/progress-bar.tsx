@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
+import { clamp } from '@/lib/geometry';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -14,7 +15,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ progress, label, style }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clamp(progress, 0, 1) * 100);
   return (
     <View
       accessible

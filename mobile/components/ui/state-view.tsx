@@ -16,7 +16,6 @@ import { Icon, type IconName } from './icon';
 import { PerforatedPanel } from './perforated-panel';
 import { Rosette } from './rosette';
 import { Text } from './text';
-import { TextButton } from './text-button';
 
 const MAX_ROSETTE_SIZE = 280;
 const COMPACT_ROSETTE_SIZE = 104;
@@ -32,7 +31,6 @@ interface StateViewProps {
   isCompact?: boolean;
   /** A primary button by default, or a secondary one if `isCompact`. */
   action?: Action & Pick<ButtonProps, 'variant'>;
-  secondaryAction?: Action;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,7 +42,6 @@ export function StateView({
   tone = 'empty',
   isCompact = false,
   action,
-  secondaryAction,
   style,
 }: StateViewProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
@@ -79,10 +76,9 @@ export function StateView({
           </Text>
         ) : null}
       </View>
-      {(action ?? secondaryAction) && (
+      {action && (
         <View style={styles.column}>
-          {action && <Button variant={isCompact ? 'secondary' : 'primary'} {...action} />}
-          {secondaryAction && <TextButton {...secondaryAction} />}
+          <Button variant={isCompact ? 'secondary' : 'primary'} {...action} />
         </View>
       )}
     </FadeIn>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing, typography } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
+import { clamp } from '@/lib/geometry';
 
 import { IconButton } from './icon-button';
 import { MAX_FONT_SCALE } from './text';
@@ -35,7 +36,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
     const text = typedText.normalize('NFKC').trim();
     if (!/^\d*$/.test(text)) return;
     setDraft(text);
-    if (text !== '') onChange(Math.min(max, Math.max(min, Number(text))));
+    if (text !== '') onChange(clamp(Number(text), min, max));
   }
 
   return (
@@ -59,7 +60,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         style={[
           styles.input,
           draft !== null && styles.focused,
-          { width: sizes.touchTarget * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) },
+          { width: sizes.touchTarget * clamp(fontScale, 1, MAX_FONT_SCALE) },
         ]}
       />
       <IconButton

@@ -6,7 +6,7 @@ import { Device } from './device';
 import { callApi, createEmail, TestUser } from './test-user';
 
 /** How the dev server's stand-ins respond. */
-export interface Scenario {
+interface Scenario {
   identifier?: 'timeout' | 'error' | 'low_confidence';
   market?:
     | 'no_listings'

@@ -15,7 +15,7 @@ interface ImportProgress {
   totalCount: number;
 }
 
-export interface PhotoIntake {
+export interface PhotoInput {
   capturePhoto: (camera: CameraView, guideRatio: number) => Promise<void>;
   /** One photo opens for review; several are identified as a batch in Recent. */
   importPhotos: () => Promise<void>;
@@ -29,17 +29,20 @@ const SOURCE_ERROR_MESSAGES = {
 };
 
 /** Adds photos from the camera or the photo library to the scan queue. */
-export function usePhotoIntake(): PhotoIntake {
+export function usePhotoInput(): PhotoInput {
   const router = useRouter();
   const showToast = useToast();
   const identifyScans = useIdentifyScans();
   const { addPhoto, reviewPhoto, setReviewedScan } = useScanQueueActions();
-  const [activeSource, setActiveSource] = useState<PhotoIntake['activeSource']>(null);
+  const [activeSource, setActiveSource] = useState<PhotoInput['activeSource']>(null);
   const [importProgress, setImportProgress] = useState<ImportProgress | null>(null);
   // A second tap can arrive before the render that disables the buttons.
   const isBusyRef = useRef(false);
 
-  async function runIntake(source: 'camera' | 'library', task: () => Promise<void>): Promise<void> {
+  async function runSourceTask(
+    source: 'camera' | 'library',
+    task: () => Promise<void>,
+  ): Promise<void> {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
     setActiveSource(source);
@@ -71,7 +74,7 @@ export function usePhotoIntake(): PhotoIntake {
     activeSource,
     importProgress,
     capturePhoto: (camera, guideRatio) =>
-      runIntake('camera', async () => {
+      runSourceTask('camera', async () => {
         void impactAsync(ImpactFeedbackStyle.Medium);
         const { uri } = await camera.takePictureAsync();
         await reviewPhoto(uri, (size) => createGuideCrop(size, guideRatio)).catch((error) =>
@@ -79,7 +82,7 @@ export function usePhotoIntake(): PhotoIntake {
         );
       }),
     importPhotos: () =>
-      runIntake('library', async () => {
+      runSourceTask('library', async () => {
         const uris = await pickPhotos();
         const scanIds = await addPhotos(uris);
         if (uris.length === 1) {
