@@ -57,7 +57,6 @@ test('acceptance 11: dark mode', async ({ page, user }) => {
     '/history',
     '/chat',
     '/threads/new',
-    '/paywall',
     '/currency',
     '/privacy',
     '/delete-account',
@@ -65,6 +64,13 @@ test('acceptance 11: dark mode', async ({ page, user }) => {
     await page.goto(url);
     await expectDarkPalette(page);
   }
+
+  // The Paywall closes at once for a subscriber.
+  await user.setSubscription('expired');
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'See plans' }).click();
+  await expect(page.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
+  await expectDarkPalette(page);
 });
 
 test('an offline export reads back as the same text', async ({ page, user, device }) => {
