@@ -49,7 +49,7 @@ export function MetricRow({ metrics, style }: MetricRowProps): ReactElement {
             </Text>
           </View>
           {typeof value === 'string' ? (
-            <Text variant="rowTitle" color={valueColor} shrinkToFit>
+            <Text variant="rowTitle" color={valueColor} shrinkToFit style={styles.value}>
               {value}
             </Text>
           ) : (
@@ -81,4 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xxs,
   },
   labelText: { flexShrink: 1 },
+  // The label wraps instead.
+  value: { flexShrink: 0 },
 }));

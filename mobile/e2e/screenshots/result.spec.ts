@@ -110,7 +110,10 @@ test('large amounts', async ({ page, user }) => {
   await openPricedResult(page, user);
   await captureScreen(page, 'result-large-amounts', { isMainScreen: true });
   await openSaveForm(page);
+  // Unlike `fill`, a click waits for the sheet to stop moving; an earlier focus would scroll it.
+  await page.getByRole('button', { name: 'Increase quantity' }).click();
   await page.getByRole('textbox', { name: 'Quantity' }).fill('999');
+  await page.getByRole('textbox', { name: 'Quantity' }).blur();
   await captureScreen(page, 'save-form-large-amounts');
 });
 
