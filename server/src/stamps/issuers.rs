@@ -7,7 +7,7 @@ use unicode_normalization::char::is_combining_mark;
 ///
 /// Successive issuers of one territory (Ceylon and Sri Lanka, Russia and the Soviet Union) are
 /// separate in the catalogues and must not be listed as spellings of each other.
-const ISSUER_SPELLINGS: &[(&str, &[&str])] = &[
+pub const ISSUER_SPELLINGS: &[(&str, &[&str])] = &[
     ("Austria", &["Österreich", "Oesterreich"]),
     ("Bavaria", &["Bayern", "Kingdom of Bavaria"]),
     ("Belgium", &["Belgique", "België"]),

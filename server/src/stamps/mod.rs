@@ -10,6 +10,6 @@ mod search_query;
 pub use candidate::Candidate;
 pub use condition::Condition;
 pub use details::StampDetails;
-pub use issuers::normalize_country;
+pub use issuers::{ISSUER_SPELLINGS, normalize_country};
 pub use sanitizing::sanitize_candidates;
 pub use search_query::{abbreviate_denomination, build_search_query};

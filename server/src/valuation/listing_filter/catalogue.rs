@@ -108,7 +108,7 @@ impl CatalogueNumber {
     }
 
     /// Whether the unlabelled `other` is close enough to this hint to be from its catalogue.
-    fn is_neighbour(&self, other: &Self) -> bool {
+    pub fn is_neighbour(&self, other: &Self) -> bool {
         let may_be_scott = self.get_catalogue() == SCOTT && other.number >= MIN_UNLABELLED_NUMBER;
         self.prefix == other.prefix
             && self.number.abs_diff(other.number) <= MAX_NEIGHBOUR_DISTANCE

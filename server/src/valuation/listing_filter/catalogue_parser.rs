@@ -48,7 +48,7 @@ static UNLABELLED_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
 
 static NEXT_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
     compile_pattern(
-        r"^(?<separator> ?(?:-|//?|,|&|\+|#|and|to) ?#?)[a-z]{0,2}(?<number>\d{1,4})[a-z]?\b",
+        r"^(?<separator> ?(?:-|//?|,|&|\+|#|and|to|thru|through|bis|und|et) ?#?)[a-z]{0,2}(?<number>\d{1,4})[a-z]?\b",
     )
 });
 

@@ -4,7 +4,7 @@ use super::agreement::{Agreement, compare_values};
 use super::catalogue::CatalogueNumber;
 use super::catalogue_parser::parse_hint;
 use super::denomination_comparison::TargetDenomination;
-use super::issuer::{find_issuer_names, has_other_issuer};
+use super::issuer::{MatchStrength, TargetIssuer};
 use super::terms::{Meaning, Term, Variety};
 use super::text::{find_synonyms, normalize_text, row_contains, split_words};
 use super::title::{ParsedTitle, parse_title};
@@ -32,7 +32,7 @@ pub struct TargetStamp {
     year: Option<i32>,
     /// The stamp's year and any in the name of its issue.
     accepted_years: Vec<u32>,
-    issuer_names: Vec<&'static str>,
+    issuer: TargetIssuer,
     accepted_colours: Vec<&'static str>,
     country_words: Vec<String>,
     denomination_words: Vec<String>,
@@ -54,7 +54,7 @@ impl TargetStamp {
             denomination: TargetDenomination::new(&stamp.denomination),
             year: stamp.year,
             accepted_years,
-            issuer_names: find_issuer_names(&country),
+            issuer: TargetIssuer::new(&country, &issue),
             accepted_colours: colour
                 .list_phrases(Meaning::Colour)
                 .chain(issue.list_phrases(Meaning::Colour))
@@ -83,20 +83,38 @@ impl TargetStamp {
 
     pub fn compare_with(&self, title: &ParsedTitle) -> Comparison {
         let number = self.compare_catalogue_number(title);
-        let denomination = self.denomination.compare_with(title);
-        let has_other_issuer = has_other_issuer(title, &self.issuer_names);
+        let denomination = self.denomination.compare_with(title, &self.issue_words);
+        let strength = self.measure_match(title, number, denomination);
+        let has_other_issuer = self.issuer.conflicts_with(title, strength);
         Comparison {
             is_different_stamp: has_other_issuer
                 || self.has_other_variety(title, number)
                 || self.has_conflict(title, number, denomination),
-            identifies_stamp: number == Agreement::Match
-                || self.is_described_by(title, denomination),
+            identifies_stamp: strength != MatchStrength::None,
             has_same_issuer_and_denomination: !has_other_issuer && denomination == Agreement::Match,
         }
     }
 
     pub fn shares_word_with(&self, title: &ParsedTitle) -> bool {
-        contains_any(title, &self.issue_words) || contains_any(title, &self.country_words)
+        title.contains_any_word(&self.issue_words) || title.contains_any_word(&self.country_words)
+    }
+
+    fn measure_match(
+        &self,
+        title: &ParsedTitle,
+        number: Agreement,
+        denomination: Agreement,
+    ) -> MatchStrength {
+        let has_number = number == Agreement::Match;
+        let has_denomination_and_year =
+            denomination == Agreement::Match && self.compare_year(title, 0) == Agreement::Match;
+        if has_number && (has_denomination_and_year || title.contains_any_word(&self.issue_words)) {
+            MatchStrength::Confirmed
+        } else if has_number || self.is_described_by(title, denomination) {
+            MatchStrength::Identified
+        } else {
+            MatchStrength::None
+        }
     }
 
     fn has_conflict(
@@ -127,12 +145,12 @@ impl TargetStamp {
     fn is_described_by(&self, title: &ParsedTitle, denomination: Agreement) -> bool {
         if !self.denomination.has_amount() {
             // Most stamps of a year share a denomination such as Forever, so the issue is required.
-            return contains_any(title, &self.denomination_words)
-                && contains_any(title, &self.issue_words);
+            return title.contains_any_word(&self.denomination_words)
+                && title.contains_any_word(&self.issue_words);
         }
         denomination == Agreement::Match
             && (self.compare_year(title, 0) == Agreement::Match
-                || contains_any(title, &self.issue_words))
+                || title.contains_any_word(&self.issue_words))
     }
 
     fn compare_catalogue_number(&self, title: &ParsedTitle) -> Agreement {
@@ -183,6 +201,14 @@ impl TargetStamp {
                         .is_some_and(|year| year >= FIRST_PERFORATED_ONLY_YEAR)
             }
             Meaning::Variety(Variety::Overprint | Variety::Coil) => is_number_unconfirmed,
+            // A prefix, as in Scott J1, shows that the stamp is itself for a special service.
+            Meaning::Variety(Variety::SpecialService) => {
+                is_number_unconfirmed
+                    && self
+                        .catalogue_hint
+                        .as_ref()
+                        .is_none_or(|hint| hint.prefix.is_empty())
+            }
             Meaning::Variety(Variety::Error | Variety::Perfin | Variety::Precancel) => true,
             _ => false,
         })
@@ -197,8 +223,4 @@ fn parse_issue(stamp: &StampDetails) -> ParsedTitle {
     } else {
         parse_title(issue_name)
     }
-}
-
-fn contains_any(title: &ParsedTitle, words: &[String]) -> bool {
-    split_words(&title.remaining_text).any(|word| words.iter().any(|other| other == word))
 }

@@ -6,7 +6,7 @@ use super::agreement::{Agreement, compare_values};
 use super::denomination::{Denomination, parse_denomination};
 use super::text::{find_synonyms, normalize_text, row_contains, split_row};
 use super::title::ParsedTitle;
-use super::vocabulary::units::{PRICE_UNITS, UNITS};
+use super::vocabulary::units::{DOLLAR_AND_STERLING_UNITS, PRICE_UNITS, UNITS};
 
 const FIRST_DECIMAL_PENNY_YEAR: u32 = 1971;
 
@@ -14,6 +14,7 @@ pub struct TargetDenomination {
     /// `None` for a stamp without a figure, such as Forever.
     denomination: Option<Denomination>,
     unit_spellings: Vec<&'static str>,
+    accepts_unknown_units: bool,
 }
 
 impl TargetDenomination {
@@ -23,6 +24,8 @@ impl TargetDenomination {
         Self {
             denomination,
             unit_spellings: find_synonyms(UNITS, unit.unwrap_or_default()),
+            accepts_unknown_units: !unit
+                .is_some_and(|unit| row_contains(DOLLAR_AND_STERLING_UNITS, unit)),
         }
     }
 
@@ -30,10 +33,18 @@ impl TargetDenomination {
         self.denomination.is_some()
     }
 
-    pub fn compare_with(&self, title: &ParsedTitle) -> Agreement {
+    /// A word of `issue_words` is never read as an unknown unit: `Vostok 1 Gagarin`.
+    pub fn compare_with(&self, title: &ParsedTitle, issue_words: &[String]) -> Agreement {
         let Some(denomination) = self.denomination else {
             return Agreement::Unknown;
         };
+        if title.denominations.is_empty() && self.accepts_unknown_units {
+            let face_values = title
+                .possible_denominations
+                .iter()
+                .filter(|other| !issue_words.contains(&other.unit));
+            return compare_values(face_values, |other| other.amount == denomination.amount);
+        }
         let face_values = title
             .denominations
             .iter()

@@ -18,6 +18,7 @@ mod terms;
 mod tests;
 mod text;
 mod title;
+mod unknown_unit;
 mod vocabulary;
 mod years;
 

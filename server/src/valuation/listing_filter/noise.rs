@@ -1,4 +1,4 @@
-//! Removes the numbers of a title that describe neither the stamp's identity nor a quantity.
+//! Removes the parts of a title that describe neither the stamp's identity nor a quantity.
 
 use std::sync::LazyLock;
 
@@ -28,6 +28,10 @@ static NOISE: LazyLock<Regex> = LazyLock::new(|| {
         &format!(r"(?:{CURRENCY}{AMOUNT}|\b\d\d ?(?:c|cents?)) (?:shipping|s&h|start|each|ea)\b"),
         r"\b(?:ships for|only|was|now|price)[ :=]*(?:\$|£)\d+\.\d\d\b",
         r"\$\d*\.99\b",
+        // Countries in terms of sale: `ships from Spain`, `UK seller`, `free US shipping`.
+        r"\bship(?:s|ped|ping)? (?:from|to) (?:the )?[a-z]+",
+        r"\b(?:usa?|uk|canadian|australian) (?:seller|dealer|shipping|delivery|p&p)\b",
+        r"\bfree (?:usa?|uk)\b",
         // Perforation gauges: `perf 12`, `11x10 1/2`.
         &format!(r"\b(?:perfs?|perforation|dent|gez)[ .]*{GAUGE}(?: ?x ?{GAUGE})?\b"),
         &format!(r"\bp?{GAUGE} ?x ?{GAUGE}\b"),

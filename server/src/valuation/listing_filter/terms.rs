@@ -5,8 +5,8 @@ use std::sync::LazyLock;
 
 use regex::Regex;
 
-use super::text::{compile_pattern, split_row};
-use super::vocabulary::{german::COMPOUND_ENDINGS, list_rows};
+use super::text::{compile_pattern, row_contains, split_row};
+use super::vocabulary::{german::COMPOUND_ENDINGS, issuers::HEADING_WORDS, list_rows};
 
 /// How many unknown words may separate a negation from its term: `no hidden faults`.
 const NEGATION_WORD_LIMIT: usize = 1;
@@ -55,6 +55,8 @@ pub enum Variety {
     Imperforate,
     Overprint,
     Coil,
+    /// Postage due, official, revenue and other stamps that are not for ordinary postage.
+    SpecialService,
     Error,
     Perfin,
     Precancel,
@@ -113,13 +115,15 @@ pub fn find_terms(text: &str) -> Vec<Term> {
             index += 1;
             continue;
         };
+        let follows_used_in = tokens[..index].ends_with(&["used", "in"]);
         index += token_count;
         match (term.meaning, scope) {
             (Meaning::Negation, _) => scope = Some(Scope::new(term.meaning, NEGATION_WORD_LIMIT)),
             (Meaning::Origin, _) => scope = Some(Scope::new(term.meaning, ORIGIN_WORD_LIMIT)),
             (Meaning::Conjunction, _) => {}
-            // The colour of `red cancel` is not the stamp's.
-            (Meaning::Colour, _) if starts_with_postmark(&tokens[index..]) => {}
+            // `red cancel`, `Malta cancel` and `used in Malta` describe the postmark, not the stamp.
+            (Meaning::Colour | Meaning::Issuer, _) if starts_with_postmark(&tokens[index..]) => {}
+            (Meaning::Issuer, _) if follows_used_in => {}
             // Only a list continues the scope: `no thins or tears`.
             (meaning, Some(open_scope)) if open_scope.cancels(meaning) => {
                 scope = Some(Scope::new(open_scope.opener, 0));
@@ -131,6 +135,27 @@ pub fn find_terms(text: &str) -> Vec<Term> {
         }
     }
     terms
+}
+
+/// Returns the consecutive issuers that start `text`, after any year or catalogue number.
+pub fn find_leading_issuers(text: &str) -> Vec<&'static str> {
+    let tokens = split_tokens(text);
+    let mut names = Vec::new();
+    let mut index = 0;
+    while let Some(&token) = tokens.get(index) {
+        let is_skipped = row_contains(HEADING_WORDS, token)
+            || token == ","
+            || (token == "|" && names.is_empty());
+        match find_leading_term(&tokens[index..]) {
+            Some((term, token_count)) if term.meaning == Meaning::Issuer => {
+                names.push(term.phrase);
+                index += token_count;
+            }
+            _ if is_skipped => index += 1,
+            _ => break,
+        }
+    }
+    names
 }
 
 /// The words that follow a negation or an origin.

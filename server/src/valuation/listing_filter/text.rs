@@ -56,6 +56,7 @@ fn fold_characters(text: &str) -> String {
             'ø' | 'Ø' => 'o',
             'ł' | 'Ł' => 'l',
             '⁄' => '/',
+            '×' => 'x',
             '‐' | '–' | '—' | '−' => '-',
             other => other,
         })

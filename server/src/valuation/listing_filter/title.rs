@@ -10,10 +10,11 @@ use super::catalogue_parser::{extract_labelled_numbers, extract_unlabelled_numbe
 use super::denomination::{Denomination, extract_denominations};
 use super::noise::{remove_full_dates, remove_noise};
 use super::quantity::{
-    extract_quantities, has_leading_count, lists_catalogue_numbers, lists_denominations,
+    extract_quantities, has_described_count, lists_catalogue_numbers, lists_denominations,
 };
 use super::terms::{ConditionTerm, Meaning, Term, find_terms};
 use super::text::{compile_pattern, normalize_text, row_contains, split_words};
+use super::unknown_unit::{PossibleDenomination, find_possible_denominations};
 use super::vocabulary::german::{GERMAN_ABBREVIATIONS, GERMAN_WORDS};
 use super::years::extract_years;
 use crate::stamps::Condition;
@@ -32,6 +33,8 @@ static BOOKLET_NUMBER: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"\bmh
 pub struct ParsedTitle {
     pub catalogue_numbers: Vec<CatalogueNumber>,
     pub denominations: Vec<Denomination>,
+    /// Empty if `denominations` is not.
+    pub possible_denominations: Vec<PossibleDenomination>,
     pub years: Vec<RangeInclusive<u32>>,
     pub terms: Vec<Term>,
     /// Whether a count, or a list of numbers or denominations, shows more than one stamp.
@@ -51,21 +54,28 @@ pub fn parse_title(title: &str) -> ParsedTitle {
     let mut catalogue_numbers = extract_labelled_numbers(&mut text);
     let denominations = extract_denominations(&mut text);
     let years = extract_years(&mut text);
-    let has_leading_count = has_leading_count(&text);
+    let has_described_count = has_described_count(&text);
     let quantities = extract_quantities(&mut text);
+    let possible_denominations = if denominations.is_empty() {
+        find_possible_denominations(&text)
+    } else {
+        Vec::new()
+    };
     catalogue_numbers.extend(extract_unlabelled_numbers(&mut text));
+    let terms: Vec<Term> = find_terms(&text)
+        .into_iter()
+        .map(|term| resolve_abbreviation(term, &text))
+        .collect();
     ParsedTitle {
         counts_one_stamp: quantities.contains(&1),
         counts_several_stamps: is_booklet
-            || has_leading_count
+            || has_described_count
             || quantities.iter().any(|quantity| *quantity > 1)
             || lists_catalogue_numbers(&catalogue_numbers, &denominations)
             || lists_denominations(&text, &denominations),
         has_mailing_place_or_date: has_full_date || US_TOWN.is_match(title),
-        terms: find_terms(&text)
-            .into_iter()
-            .map(|term| resolve_abbreviation(term, &text))
-            .collect(),
+        terms,
+        possible_denominations,
         catalogue_numbers,
         denominations,
         years,
@@ -102,6 +112,10 @@ impl ParsedTitle {
             .map(|term| term.phrase)
     }
 
+    pub fn contains_any_word(&self, words: &[String]) -> bool {
+        split_words(&self.remaining_text).any(|word| words.iter().any(|other| other == word))
+    }
+
     pub fn has_catalogue_number(&self) -> bool {
         self.catalogue_numbers
             .iter()
@@ -124,6 +138,8 @@ impl ParsedTitle {
             (false, false) if states(ConditionTerm::Gum) || self.has_gum_symbol() => {
                 Condition::Mint
             }
+            // A final `o` is the catalogues' symbol for a postmark.
+            (false, false) if self.remaining_text.ends_with(" o") => Condition::Used,
             _ => Condition::Unknown,
         }
     }

@@ -138,8 +138,8 @@ fn units_match_without_their_diacritics() {
 
 #[test]
 fn p_with_a_predecimal_year_is_an_old_penny() {
-    assert_same_denomination("1d", &["Great Britain 1840 1p black"]);
-    assert_same_denomination("1p", &["GB 1840 1d black"]);
+    assert_same_denomination("1d", &["1840 1p black"]);
+    assert_same_denomination("1p", &["1840 1d black"]);
 }
 
 #[test]
@@ -161,4 +161,37 @@ fn described_denominations_joined_by_and_are_multiple_stamps() {
         Some(ExclusionReason::MultipleStamps),
         &["violet and Flagship 3c green"],
     );
+}
+
+#[test]
+fn another_amount_of_an_unknown_unit_is_a_different_stamp() {
+    assert_different(
+        &build_stamp("Utopia", "5 zorkmids"),
+        &[
+            "Utopia 1913 10 zorkmids",
+            "Utopia harbour 25q MH",
+            "Utopia harbour 2 groats blue",
+        ],
+    );
+}
+
+#[test]
+fn same_amount_of_an_unknown_unit_matches() {
+    assert_same_denomination("5 zorkmids", &["Utopia 1913 5 zork"]);
+}
+
+#[test]
+fn number_in_the_subject_is_not_a_denomination() {
+    assert_comparable(
+        &build_stamp("Utopia", "5 zorkmids"),
+        &[
+            "Utopia 1963 50 years of flight",
+            "Utopia Vostok 1 spacecraft MNH",
+        ],
+    );
+}
+
+#[test]
+fn subunit_is_not_its_main_unit() {
+    assert_different(&build_stamp("Turkey", "10 piastres"), &["Turkey 10 paras"]);
 }

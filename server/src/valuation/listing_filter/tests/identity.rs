@@ -188,3 +188,19 @@ fn colour_in_the_issue_name_is_compared() {
 fn year_after_watermark_is_not_a_watermark_number() {
     assert_different(&build_columbian(), &["US 2c no wmk 1916"]);
 }
+
+#[test]
+fn special_service_is_a_different_stamp() {
+    assert_different(
+        &build_columbian(),
+        &["US 1893 2c postage due", "US 2c revenue"],
+    );
+}
+
+#[test]
+fn special_service_is_comparable_with_a_prefixed_hint() {
+    assert_comparable(
+        &build_stamp_with_hint("United States", "2c", "Scott J2"),
+        &["US 2c postage due"],
+    );
+}

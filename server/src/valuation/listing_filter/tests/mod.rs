@@ -3,10 +3,12 @@ mod conditions;
 mod covers;
 mod denominations;
 mod identity;
+mod issuers;
 mod marketplace_fields;
 mod multiple_stamps;
 mod not_genuine;
 mod properties;
+mod quantities;
 mod vocabulary;
 
 use super::{Classification, ListingFilter};

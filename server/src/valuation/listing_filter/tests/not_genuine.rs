@@ -56,3 +56,8 @@ fn gold_replica_is_not_genuine() {
 fn album_as_the_origin_is_not_merchandise() {
     assert_fragments(None, &["from an old album"]);
 }
+
+#[test]
+fn supplies_and_literature_are_not_genuine() {
+    assert_fragments(Some(NotGenuine), &["Showgard mounts", "handbook, mint"]);
+}

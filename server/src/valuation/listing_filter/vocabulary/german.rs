@@ -16,6 +16,7 @@ pub const COMPOUND_ENDINGS: &[(&str, Meaning)] = &[
     ("falschung", Meaning::NotGenuine),
     ("brief", Meaning::Cover),
     ("beleg", Meaning::Cover),
+    ("karte", Meaning::Cover),
     ("frankatur", Meaning::Cover),
     ("block", Meaning::Multiple),
     ("paar", Meaning::Multiple),

@@ -22,7 +22,7 @@ const GRAMMAR: &[(Meaning, &str)] = &[
 
 /// Lists every row that the term finder looks for.
 pub fn list_rows() -> impl Iterator<Item = (Meaning, &'static str)> {
-    let issuer_rows = issuers::ISSUERS.iter().map(|row| (Meaning::Issuer, *row));
+    let issuer_rows = issuers::list_alias_rows().map(|row| (Meaning::Issuer, row));
     let colour_rows = colours::COLOUR_FAMILIES
         .iter()
         .map(|row| (Meaning::Colour, *row));
@@ -35,6 +35,9 @@ pub fn list_rows() -> impl Iterator<Item = (Meaning, &'static str)> {
     .concat()
     .into_iter()
     .chain(issuer_rows)
-    .chain([(Meaning::Issuer, issuers::SINGLE_NAME_ISSUERS)])
+    .chain([
+        (Meaning::Issuer, issuers::SINGLE_NAME_ISSUERS),
+        (Meaning::Neutral, issuers::NON_ISSUER_PHRASES),
+    ])
     .chain(colour_rows)
 }
