@@ -49,5 +49,11 @@ export function installBrowserPolyfills(): void {
   // A multiline input grows with its text on a phone; a textarea has two rows by default.
   const styleSheet = new CSSStyleSheet();
   styleSheet.insertRule('textarea { field-sizing: content }');
+  // A covered screen keeps its layout on a phone. The browser's stack sets `display: none`, so
+  // FlashList would measure every row as 0 high, render thousands of them and lose its offset.
+  styleSheet.insertRule(`[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    &, * { visibility: hidden !important }
+  }`);
   document.adoptedStyleSheets.push(styleSheet);
 }

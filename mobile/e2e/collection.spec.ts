@@ -45,6 +45,23 @@ test('acceptance 7: offline viewing', async ({ page, user, device }) => {
   await expect(getIdentifyButton(page)).toBeDisabled();
 });
 
+test('the list keeps its scroll position while a stamp is open', async ({ page, user }) => {
+  await user.addItems({ count: 30 });
+  await openCollection(page);
+  await page.getByTestId('collection-total').hover();
+  await page.mouse.wheel(0, 1500);
+  const getTotalY = async () => (await page.getByTestId('collection-total').boundingBox()).y;
+  await expect.poll(getTotalY).toBeLessThan(-1000);
+  await waitForPhotos(page, 5);
+  const expectedY = await getTotalY();
+
+  await page.getByTestId('collection-list').click();
+  await page.getByRole('button', { name: 'Back to Collection' }).click();
+
+  await expect(page.getByTestId('collection-list')).toBeVisible();
+  await expect.poll(getTotalY).toBe(expectedY);
+});
+
 test.describe('with one item', () => {
   let item;
 
