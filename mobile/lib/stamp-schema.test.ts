@@ -51,6 +51,18 @@ describe('editableItemSchema', () => {
     expect(parseForm({ denomination: '' }).data.denomination).toBe('');
   });
 
+  it.each([
+    ['country', 'ＵＳＡ', 'USA'],
+    ['denomination', '２½ｃ', '2½c'],
+    ['catalogue_hint', 'Ｓｃｏｔｔ\u3000＃２３１', 'Scott #231'],
+  ])('converts full-width characters in the %s to ASCII', (field, text, expected) => {
+    expect(parseForm({ [field]: text }).data[field]).toBe(expected);
+  });
+
+  it.each(['title', 'notes'])('keeps full-width characters in the %s', (field) => {
+    expect(parseForm({ [field]: '菊（２銭）' }).data[field]).toBe('菊（２銭）');
+  });
+
   it('parses a blank optional field as null', () => {
     expect(parseForm({ colour: ' ' }).data.colour).toBeNull();
   });

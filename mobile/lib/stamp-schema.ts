@@ -19,8 +19,18 @@ export const MAX_LENGTHS = {
   catalogue_hint: 60,
 } as const;
 
-function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string> {
-  return createTextSchema(maxLength).transform((text) => text || null);
+const FULL_WIDTH_ASCII = /[\u3000\uff01-\uff5e]/g;
+
+/** Text that becomes part of the eBay query, where a full-width `２ｃ` must read `2c`. */
+function createDetailSchema(maxLength: number): z.ZodString {
+  // NFKC of the whole text would also turn 2½ into 21⁄2.
+  return createTextSchema(maxLength).overwrite((text) =>
+    text.replace(FULL_WIDTH_ASCII, (character) => character.normalize('NFKC')),
+  );
+}
+
+function createOptionalDetailSchema(maxLength: number): z.ZodType<string | null, string> {
+  return createDetailSchema(maxLength).transform((text) => text || null);
 }
 
 function getCurrentYear(): number {
@@ -43,12 +53,12 @@ const yearSchema = z
 
 /** The fields that identify a stamp. Parses form text into the API's types. */
 export const stampFieldsSchema = z.object({
-  country: createTextSchema(MAX_LENGTHS.country).min(1, 'Enter a country.'),
+  country: createDetailSchema(MAX_LENGTHS.country).min(1, 'Enter a country.'),
   year: yearSchema,
-  denomination: createTextSchema(MAX_LENGTHS.denomination),
-  colour: createOptionalTextSchema(MAX_LENGTHS.colour),
-  issue_name: createOptionalTextSchema(MAX_LENGTHS.issue_name),
-  catalogue_hint: createOptionalTextSchema(MAX_LENGTHS.catalogue_hint),
+  denomination: createDetailSchema(MAX_LENGTHS.denomination),
+  colour: createOptionalDetailSchema(MAX_LENGTHS.colour),
+  issue_name: createOptionalDetailSchema(MAX_LENGTHS.issue_name),
+  catalogue_hint: createOptionalDetailSchema(MAX_LENGTHS.catalogue_hint),
 });
 
 /** The fields that describe the user's copy of a stamp. */
