@@ -39,10 +39,20 @@ it.each([
   ['country', 'Bavaria', 'bavaria'],
   ['year', 1918, '1918'],
   ['denomination', '24¢', '24c'],
+  ['colour', 'carmine and blue', 'carmine'],
+  ['issue_name', 'Columbian', 'columbian'],
   ['catalogue_hint', 'Scott C3', 'c3'],
   ['notes', 'From Grandpa’s album', 'grandpas'],
 ])('searches the %s', (field, value, query) => {
   expect(listTitles([{}, { [field]: value }], { query })).toHaveLength(1);
+});
+
+it.each([
+  ['United States', 'usa'],
+  ['Great Britain', 'UK'],
+  ['Soviet Union', 'ussr'],
+])('finds %s by the abbreviation "%s"', (country, query) => {
+  expect(listTitles([{}, { country }], { query })).toHaveLength(1);
 });
 
 it('matches terms from different fields', () => {

@@ -1,5 +1,6 @@
 import { getItemValue, sumItemValues, type CollectionTotal } from '@/lib/collection-value';
 import { createSearchMatcher, normalizeSearchText } from '@/lib/search-text';
+import { STAMP_FIELD_LABELS } from '@/lib/stamp-text';
 import type { Item } from '@/services/api/generated';
 
 export type SortOrder = 'value' | 'dateAdded' | 'name';
@@ -27,6 +28,16 @@ export interface FilterResult {
 const UNPRICED_SORT_VALUE = -1;
 const NUMBER_KEY_LENGTH = 12;
 
+/** The server stores these issuers under their full names, even if the user typed the abbreviation. */
+const COUNTRY_ABBREVIATIONS = new Map([
+  ['East Germany', 'DDR GDR'],
+  ['Great Britain', 'GB UK'],
+  ['New Zealand', 'NZ'],
+  ["People's Republic of China", 'PRC'],
+  ['Soviet Union', 'USSR'],
+  ['United States', 'USA'],
+]);
+
 // Items are immutable, so an edit recomputes the keys of one item only.
 const entriesByItem = new WeakMap<Item, ListEntry>();
 
@@ -37,14 +48,18 @@ function buildNameKey(title: string): string {
   );
 }
 
+function buildSearchText(item: Item): string {
+  const details = STAMP_FIELD_LABELS.map(([field]) => item[field]);
+  return normalizeSearchText(
+    [item.title, ...details, COUNTRY_ABBREVIATIONS.get(item.country), item.notes].join(' '),
+  );
+}
+
 function getListEntry(item: Item): ListEntry {
-  const { title, country, year, denomination, catalogue_hint: catalogueHint, notes } = item;
   const entry = entriesByItem.get(item) ?? {
     item,
-    searchText: normalizeSearchText(
-      [title, country, year, denomination, catalogueHint, notes].join(' '),
-    ),
-    nameKey: buildNameKey(title),
+    searchText: buildSearchText(item),
+    nameKey: buildNameKey(item.title),
     value: getItemValue(item),
     createdAt: Date.parse(item.created_at),
   };
