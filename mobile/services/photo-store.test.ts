@@ -109,6 +109,24 @@ it('retries a failed download after all others', async () => {
   expect(getRequestedPaths().at(-1)).toBe('photos/a-thumbnail.jpg');
 });
 
+it('does not rebuild the download queue for unchanged image keys', async () => {
+  fileStore.downloadFile.mockRejectedValue(new Error('status 404'));
+  await startWithImageKeys(['a']);
+  fileStore.downloadFile.mockClear();
+
+  photoStore.setImageKeys(['a']);
+
+  expect(fileStore.downloadFile).not.toHaveBeenCalled();
+});
+
+it('downloads the photos of an item that replaces another', async () => {
+  await startWithImageKeys(['a']);
+
+  photoStore.setImageKeys(['b']);
+
+  expect(getRequestedPaths()).toContain('photos/b-thumbnail.jpg');
+});
+
 it('deletes the photos of an item that left the collection', async () => {
   await startWithImageKeys(['a', 'b']);
 

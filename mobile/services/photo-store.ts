@@ -61,8 +61,14 @@ export class PhotoStore {
 
   /** Downloads both sizes of each of `imageKeys`, and deletes other photos that are not on screen. */
   setImageKeys(imageKeys: string[]): void {
-    this.imageKeys = imageKeys;
-    this.reconcileFiles();
+    // Every edit and refresh passes the same keys, and reconciling thousands delays the next frame.
+    const isUnchanged =
+      this.imageKeys?.length === imageKeys.length &&
+      this.imageKeys.every((imageKey, index) => imageKey === imageKeys[index]);
+    if (!isUnchanged) {
+      this.imageKeys = imageKeys;
+      this.reconcileFiles();
+    }
   }
 
   /** Returns null until a subscription to `photo` has been notified. */
