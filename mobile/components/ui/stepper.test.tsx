@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { Stepper } from './stepper';
 
@@ -35,6 +35,14 @@ it.each([
   await fireEvent.changeText(input, text);
 
   expect(onChange).toHaveBeenCalledWith(expected);
+});
+
+it('shows the maximum instead of a larger typed number', async () => {
+  const { input } = await renderStepper(120);
+
+  await userEvent.type(input, '0', { skipBlur: true });
+
+  expect(input).toHaveDisplayValue('999');
 });
 
 it('rejects text that is not an integer', async () => {

@@ -23,7 +23,7 @@ interface StepperProps {
 export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  // Typed text may be empty or out of range until the input loses focus.
+  // Typed text may be empty or below `min` until the input loses focus.
   const [draft, setDraft] = useState<string | null>(null);
 
   function applyStep(step: number): void {
@@ -35,7 +35,8 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
     // NFKC converts full-width digits to ASCII.
     const text = typedText.normalize('NFKC').trim();
     if (!/^\d*$/.test(text)) return;
-    setDraft(text);
+    // `maxLength` would truncate 1200 to 120, which looks like accepted input.
+    setDraft(Number(text) > max ? String(max) : text);
     if (text !== '') onChange(clamp(Number(text), min, max));
   }
 
@@ -55,7 +56,6 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         onFocus={() => setDraft(String(value))}
         onBlur={() => setDraft(null)}
         inputMode="numeric"
-        maxLength={String(max).length}
         selectTextOnFocus
         style={[
           styles.input,
