@@ -4,7 +4,7 @@ import { useCollectionActions } from '@/contexts/collection-context';
 import { useIsOnline } from '@/contexts/connectivity-context';
 import { useToast } from '@/contexts/toast-context';
 import { useSubscriberAction } from '@/hooks/use-subscriber-action';
-import { describeRefreshResult } from '@/lib/refresh-text';
+import { describeRefreshResult, getRefreshTone } from '@/lib/refresh-text';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { refreshCollection as sendRefreshRequest } from '@/services/api/generated';
 import { runRefresh } from '@/services/collection/collection-queries';
@@ -33,8 +33,7 @@ export function useRefreshCollection(): CollectionRefresh {
     try {
       const result = await runAsSubscriber(mutateAsync);
       if (result) {
-        const tone = result.market_unavailable_count > 0 ? 'error' : 'success';
-        showToast(describeRefreshResult(result), { tone });
+        showToast(describeRefreshResult(result), { tone: getRefreshTone(result) });
       }
     } catch (error) {
       showToast(getErrorMessage(error), { tone: 'error' });

@@ -1,4 +1,4 @@
-import { describeRefreshResult } from '@/lib/refresh-text';
+import { describeRefreshResult, getRefreshTone } from '@/lib/refresh-text';
 
 const EMPTY_RESULT = {
   updated_count: 0,
@@ -20,4 +20,12 @@ it.each([
   [{ remaining_count: 5 }, 'A refresh is already under way'],
 ])('describes %j as "%s"', (counts, expectedText) => {
   expect(describeRefreshResult({ ...EMPTY_RESULT, ...counts })).toBe(expectedText);
+});
+
+it.each([
+  [{ updated_count: 3 }, 'success'],
+  [{ too_few_listings_count: 20 }, 'warning'],
+  [{ updated_count: 2, market_unavailable_count: 1 }, 'error'],
+])('gives %j the tone %s', (counts, expectedTone) => {
+  expect(getRefreshTone({ ...EMPTY_RESULT, ...counts })).toBe(expectedTone);
 });

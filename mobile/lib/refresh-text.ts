@@ -23,6 +23,11 @@ export function describeRefreshResult(result: CollectionRefreshResult): string {
     .join(', ');
 }
 
+export function getRefreshTone(result: CollectionRefreshResult): 'success' | 'warning' | 'error' {
+  if (result.market_unavailable_count > 0) return 'error';
+  return result.too_few_listings_count > 0 ? 'warning' : 'success';
+}
+
 interface OutcomeDescription {
   message: string;
   tone: 'info' | 'success' | 'warning';
