@@ -8,6 +8,7 @@ export const CONDITIONS = ['unknown', 'mint', 'used', 'damaged'] as const;
 const MIN_YEAR = 1840;
 export const MIN_QUANTITY = 1;
 export const MAX_QUANTITY = 999;
+const QUANTITY_ERROR = `Enter a quantity from ${MIN_QUANTITY} to ${MAX_QUANTITY}.`;
 
 export const MAX_LENGTHS = {
   title: 120,
@@ -66,9 +67,9 @@ export const itemFieldsSchema = z.object({
   title: createTextSchema(MAX_LENGTHS.title).min(1, 'Enter a title.'),
   condition: z.enum(CONDITIONS),
   quantity: z
-    .int(`Enter a quantity from ${MIN_QUANTITY} to ${MAX_QUANTITY}.`)
-    .min(MIN_QUANTITY)
-    .max(MAX_QUANTITY),
+    .int(QUANTITY_ERROR)
+    .min(MIN_QUANTITY, QUANTITY_ERROR)
+    .max(MAX_QUANTITY, QUANTITY_ERROR),
   notes: createTextSchema(MAX_LENGTHS.notes),
 });
 

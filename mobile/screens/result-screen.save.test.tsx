@@ -67,6 +67,16 @@ it('previews the median times the quantity', async () => {
   expect(screen.getByTestId('value-preview')).toHaveTextContent('3 × $4.00$12.00');
 });
 
+it.each(['0', '1200'])('does not save the quantity %s', async (text) => {
+  await openSaveForm();
+  await typeText('Quantity', text);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a quantity from 1 to 999.')).toBeOnTheScreen();
+  expect(getRequestBodies('post', '/items')).toEqual([]);
+});
+
 it('saves the estimate of the condition selected in the form', async () => {
   const estimates = [buildEstimate(), buildEstimate({ id: 'estimate-mint', condition: 'mint' })];
   await openSaveForm({ valuations: [buildValuation({ estimates })] });

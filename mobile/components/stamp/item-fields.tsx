@@ -18,7 +18,9 @@ interface ItemFieldsProps {
 /** The inputs of `itemFieldsSchema`, bound to the enclosing `FormProvider`. */
 export function ItemFields({ valuePreview }: ItemFieldsProps): ReactElement {
   const { field: condition } = useController<ItemFieldValues, 'condition'>({ name: 'condition' });
-  const { field: quantity } = useController<ItemFieldValues, 'quantity'>({ name: 'quantity' });
+  const { field: quantity, fieldState: quantityState } = useController<ItemFieldValues, 'quantity'>(
+    { name: 'quantity' },
+  );
 
   return (
     <View style={styles.fields}>
@@ -27,7 +29,7 @@ export function ItemFields({ valuePreview }: ItemFieldsProps): ReactElement {
         <ConditionSelector value={condition.value} onChange={condition.onChange} />
       </Field>
       <View style={styles.quantityRow}>
-        <Field label="Quantity">
+        <Field label="Quantity" error={quantityState.error?.message}>
           <Stepper
             label="Quantity"
             value={quantity.value}
@@ -36,7 +38,7 @@ export function ItemFields({ valuePreview }: ItemFieldsProps): ReactElement {
             onChange={quantity.onChange}
           />
         </Field>
-        {valuePreview}
+        {!quantityState.error && valuePreview}
       </View>
       <FormTextField<ItemFieldValues>
         name="notes"

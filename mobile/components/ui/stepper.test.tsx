@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Stepper } from './stepper';
 
@@ -27,7 +27,8 @@ it.each([
 
 it.each([
   { text: '250', expected: 250 },
-  { text: '0', expected: 1 },
+  { text: '0', expected: 0 },
+  { text: '1200', expected: 1200 },
   { text: '１２', expected: 12 },
 ])('reads the typed text $text as $expected', async ({ text, expected }) => {
   const { onChange, input } = await renderStepper(2);
@@ -37,12 +38,12 @@ it.each([
   expect(onChange).toHaveBeenCalledWith(expected);
 });
 
-it('shows the maximum instead of a larger typed number', async () => {
-  const { input } = await renderStepper(120);
+it('steps from above the maximum to the maximum', async () => {
+  const { onChange } = await renderStepper(1200);
 
-  await userEvent.type(input, '0', { skipBlur: true });
+  await fireEvent.press(screen.getByRole('button', { name: 'Decrease quantity' }));
 
-  expect(input).toHaveDisplayValue('999');
+  expect(onChange).toHaveBeenCalledWith(999);
 });
 
 it('rejects text that is not an integer', async () => {

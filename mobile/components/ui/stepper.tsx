@@ -9,13 +9,16 @@ import { IconButton } from './icon-button';
 import { MAX_FONT_SCALE } from './text';
 import { TextInput } from './text-input';
 
+/** Fits four digits. */
+const INPUT_WIDTH = sizes.touchTarget + spacing.xs;
+
 interface StepperProps {
   /** The input's accessible name; the buttons are "Decrease <label>" and "Increase <label>". */
   label: string;
   value: number;
   min: number;
   max: number;
-  /** Receives only integers from `min` to `max`. */
+  /** A typed integer can be outside `min` and `max`; the form validates it. */
   onChange: (value: number) => void;
 }
 
@@ -23,21 +26,20 @@ interface StepperProps {
 export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  // Typed text may be empty or below `min` until the input loses focus.
+  // Typed text may be empty until the input loses focus.
   const [draft, setDraft] = useState<string | null>(null);
 
   function applyStep(step: number): void {
     setDraft(null);
-    onChange(value + step);
+    onChange(clamp(value + step, min, max));
   }
 
   function handleChangeText(typedText: string): void {
     // NFKC converts full-width digits to ASCII.
     const text = typedText.normalize('NFKC').trim();
     if (!/^\d*$/.test(text)) return;
-    // `maxLength` would truncate 1200 to 120, which looks like accepted input.
-    setDraft(Number(text) > max ? String(max) : text);
-    if (text !== '') onChange(clamp(Number(text), min, max));
+    setDraft(text);
+    if (text !== '') onChange(Number(text));
   }
 
   return (
@@ -60,7 +62,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         style={[
           styles.input,
           draft !== null && styles.focused,
-          { width: sizes.touchTarget * clamp(fontScale, 1, MAX_FONT_SCALE) },
+          { width: INPUT_WIDTH * clamp(fontScale, 1, MAX_FONT_SCALE) },
         ]}
       />
       <IconButton

@@ -53,6 +53,13 @@ test.describe('priced', () => {
     await captureScreen(page, 'save-form-discard');
   });
 
+  test('save form with an invalid quantity', async ({ page }) => {
+    await openSaveForm(page);
+    await page.getByRole('textbox', { name: 'Quantity' }).fill('1200');
+    await expect(page.getByText('Enter a quantity from 1 to 999.')).toBeVisible();
+    await captureScreen(page, 'save-form-invalid');
+  });
+
   test('already saved', async ({ page }) => {
     const resultUrl = page.url();
     await openSaveForm(page);
